@@ -1,0 +1,70 @@
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+import type { DatabaseFile, SqlConnection, SqlValue } from '@/services/Database';
+
+const sqlJsPromise = initSqlJs();
+
+export interface TestDatabaseFile extends DatabaseFile {
+  /** The files that `archiveFile` renamed. */
+  archivedFiles: Uint8Array[];
+  /** The file's current bytes. Resets the pragmas of an open connection. */
+  readBytes(): Uint8Array;
+}
+
+/** A database file in memory, on real SQLite compiled to WebAssembly. It outlives its connections. */
+export function createTestDatabaseFile(
+  initialBytes: Uint8Array = new Uint8Array(),
+): TestDatabaseFile {
+  let closedBytes = initialBytes;
+  let openSqlite: SqlJsDatabase | null = null;
+
+  function closeFile(): void {
+    if (!openSqlite) return;
+    closedBytes = openSqlite.export();
+    openSqlite.close();
+    openSqlite = null;
+  }
+
+  const file: TestDatabaseFile = {
+    archivedFiles: [],
+    readBytes: () => openSqlite?.export() ?? closedBytes,
+    async openConnection() {
+      const { Database } = await sqlJsPromise;
+      closeFile();
+      const sqlite = new Database(closedBytes);
+      openSqlite = sqlite;
+      return createConnection(sqlite, () => {
+        if (openSqlite === sqlite) closeFile();
+      });
+    },
+    async archiveFile() {
+      file.archivedFiles.push(closedBytes);
+      closedBytes = new Uint8Array();
+    },
+    async deleteArchivedFiles() {
+      file.archivedFiles = [];
+    },
+  };
+  return file;
+}
+
+function createConnection(sqlite: SqlJsDatabase, onClose: () => void): SqlConnection {
+  return {
+    async runScript(sql) {
+      sqlite.run(sql);
+    },
+    async runStatement(sql, parameters = []) {
+      sqlite.run(sql, parameters);
+    },
+    async selectRows<Row>(sql: string, parameters: SqlValue[] = []) {
+      const statement = sqlite.prepare(sql, parameters);
+      try {
+        const rows: Row[] = [];
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+    close: async () => onClose(),
+  };
+}
