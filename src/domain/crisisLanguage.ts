@@ -1,43 +1,41 @@
-import {
-  appendToMap,
-  CLAUSE_BOUNDARY,
-  findMatchEnds,
-  getFirstKeys,
-  type TemplateTree,
-} from './crisisLanguageTemplates';
+import { findMatchEnds, type TemplateTree } from './crisisLanguageTemplates';
 import { isClauseBoundary, tokenizeText, type Token } from './crisisLanguageTokens';
+import type { PhraseRule } from './crisisPhrases/PhraseRule';
 import { PHRASE_RULES } from './crisisPhrases/phraseRules';
 
 export type CrisisKind = 'self_harm' | 'recipient_harm';
 
-interface IndexedRule {
-  kind: CrisisKind;
-  phrases: TemplateTree;
-  notAfter: TemplateTree;
-  notBefore: TemplateTree;
+type RuleTrees = Record<keyof PhraseRule, TemplateTree>;
+
+interface Matcher {
+  /** The phrases of all rules, so that one lookup rejects most token indexes. */
+  allPhrases: TemplateTree;
+  selfHarmRules: RuleTrees[];
+  recipientHarmRules: RuleTrees[];
 }
 
 const MAX_PRECEDING_WORD_COUNT = 12;
 
-let rulesByFirstKey: Map<string, IndexedRule[]> | undefined;
+let matcher: Matcher | undefined;
 
-function indexRules(): Map<string, IndexedRule[]> {
-  const index = new Map<string, IndexedRule[]>();
-  for (const kind of ['self_harm', 'recipient_harm'] as const) {
-    for (const { phrases, notAfter = [], notBefore = [] } of PHRASE_RULES[kind]) {
-      const rule = {
-        kind,
-        phrases: { templates: phrases },
-        notAfter: { templates: notAfter },
-        notBefore: { templates: notBefore },
-      };
-      getFirstKeys(rule.phrases).forEach((key) => appendToMap(index, key, rule));
-    }
-  }
-  return index;
+function createRuleTrees({ phrases, notAfter = [], notBefore = [] }: PhraseRule): RuleTrees {
+  return {
+    phrases: { templates: phrases },
+    notAfter: { templates: notAfter },
+    notBefore: { templates: notBefore },
+  };
 }
 
-/** True when a match of `exclusions` ends at `endIndex` and lies in the clause of that token. */
+function createMatcher(): Matcher {
+  const allRules = Object.values(PHRASE_RULES).flat();
+  return {
+    allPhrases: { templates: allRules.flatMap((rule) => rule.phrases) },
+    selfHarmRules: PHRASE_RULES.self_harm.map(createRuleTrees),
+    recipientHarmRules: PHRASE_RULES.recipient_harm.map(createRuleTrees),
+  };
+}
+
+/** True when a match of `exclusions` ends at `endIndex`, in the clause of that token. */
 function isPrecededBy(exclusions: TemplateTree, tokens: Token[], endIndex: number): boolean {
   for (let index = endIndex - 1; index >= endIndex - MAX_PRECEDING_WORD_COUNT; index--) {
     if (isClauseBoundary(tokens, index + 1)) return false;
@@ -51,7 +49,7 @@ function isFollowedBy(exclusions: TemplateTree, tokens: Token[], index: number):
   return !isClauseBoundary(tokens, index) && findMatchEnds(exclusions, tokens, index).length > 0;
 }
 
-function matchesRule(rule: IndexedRule, tokens: Token[], index: number): boolean {
+function matchesRule(rule: RuleTrees, tokens: Token[], index: number): boolean {
   return (
     findMatchEnds(rule.phrases, tokens, index).some(
       (endIndex) => !isFollowedBy(rule.notBefore, tokens, endIndex),
@@ -61,20 +59,16 @@ function matchesRule(rule: IndexedRule, tokens: Token[], index: number): boolean
 
 /** Returns `self_harm` when `text` contains both kinds. See docs/crisis-language.md. */
 export function detectCrisisLanguage(text: string): CrisisKind | null {
+  const { allPhrases, selfHarmRules, recipientHarmRules } = (matcher ??= createMatcher());
   const tokens = tokenizeText(text);
-  let detectedKind: CrisisKind | null = null;
 
-  for (const [index, { word }] of tokens.entries()) {
-    rulesByFirstKey ??= indexRules();
-    const rules = [
-      ...(rulesByFirstKey.get(word) ?? []),
-      ...((isClauseBoundary(tokens, index) && rulesByFirstKey.get(CLAUSE_BOUNDARY)) || []),
-    ];
-    for (const rule of rules) {
-      if (!matchesRule(rule, tokens, index)) continue;
-      if (rule.kind === 'self_harm') return rule.kind;
-      detectedKind = rule.kind;
-    }
+  const phraseIndexes: number[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    if (findMatchEnds(allPhrases, tokens, index).length > 0) phraseIndexes.push(index);
   }
-  return detectedKind;
+  const hasMatch = (rule: RuleTrees): boolean =>
+    phraseIndexes.some((index) => matchesRule(rule, tokens, index));
+
+  if (selfHarmRules.some(hasMatch)) return 'self_harm';
+  return recipientHarmRules.some(hasMatch) ? 'recipient_harm' : null;
 }

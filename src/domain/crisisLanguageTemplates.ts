@@ -3,121 +3,155 @@ import { WORD_GROUPS } from './crisisPhrases/wordGroups';
 
 /**
  * A node of a prefix tree of templates. `templates` holds what remains of each template below the
- * node. It is parsed by one term on the first visit, so a scan parses only what the text reaches.
+ * node. Their first terms are parsed on the first visit, so a scan parses only what it reaches.
  */
 export interface TemplateTree {
-  templates: readonly string[];
+  templates: string[];
   branches?: Branches;
 }
 
 interface Branches {
   isComplete: boolean;
-  /** Keyed by each word that the edge can start with, or by `CLAUSE_BOUNDARY` or `GAP`. */
-  edgesByKey: Map<string, Edge[]>;
+  /** Keyed by a word, `Name` or `Number`. */
+  childrenByWord: Map<string, TemplateTree>;
+  /** Keyed by each word that the group can start with. */
+  groupEdgesByWord: Map<string, GroupEdge[]> | undefined;
+  hasBoundary: boolean;
+  gapChild: TemplateTree | undefined;
 }
 
-interface Edge {
-  /** The alternatives of a `(a|b)` or `<group>` term, or null when the term is its own key. */
-  alternatives: TemplateTree | null;
-  next: TemplateTree;
+interface GroupEdge {
+  group: TemplateTree;
+  child: TemplateTree;
 }
 
-export const CLAUSE_BOUNDARY = '/';
+const CLAUSE_BOUNDARY = '/';
 const GAP = '...';
 const MAX_GAP_WORD_COUNT = 5;
-const CLOSING_BRACKETS: Record<string, string> = { '(': ')', '[': ']' };
 
-const alternativesByTerm = new Map<string, TemplateTree>();
+const groupsByTerm = new Map<string, TemplateTree>();
 
-export function appendToMap<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
-  const values = map.get(key);
-  if (values) values.push(value);
-  else map.set(key, [value]);
-}
-
-function getFirstTerm(template: string): string {
-  const closingBracket = CLOSING_BRACKETS[template.charAt(0)];
-  const endIndex = closingBracket ? template.indexOf(closingBracket) + 1 : template.indexOf(' ');
-  return endIndex > 0 ? template.slice(0, endIndex) : template;
-}
-
-function getAlternatives(term: string): TemplateTree | null {
-  if (!'<(['.includes(term.charAt(0))) return null;
-  let alternatives = alternativesByTerm.get(term);
-  if (!alternatives) {
-    const content = term.slice(1, -1);
-    const templates = term.startsWith('<') ? WORD_GROUPS[content] : content.split('|');
+function getGroup(term: string): TemplateTree {
+  let group = groupsByTerm.get(term);
+  if (!group) {
+    const templates = WORD_GROUPS[term.slice(1, -1)];
     if (!templates) throw new Error(`WORD_GROUPS has no entry for ${term}`);
-    alternatives = { templates };
-    alternativesByTerm.set(term, alternatives);
+    group = { templates };
+    groupsByTerm.set(term, group);
   }
-  return alternatives;
+  return group;
 }
 
-function parseBranches(templates: readonly string[]): Branches {
-  const remaindersByTerm = new Map<string, string[]>();
+function indexGroupEdges(childrenByGroup: Map<string, TemplateTree>): Map<string, GroupEdge[]> {
+  const edgesByWord = new Map<string, GroupEdge[]>();
+  childrenByGroup.forEach((child, term) => {
+    const edge = { group: getGroup(term), child };
+    const addEdge = (_: unknown, word: string): void => {
+      const edges = edgesByWord.get(word);
+      if (!edges) edgesByWord.set(word, [edge]);
+      else if (!edges.includes(edge)) edges.push(edge);
+    };
+    const { childrenByWord, groupEdgesByWord } = getBranches(edge.group);
+    childrenByWord.forEach(addEdge);
+    groupEdgesByWord?.forEach(addEdge);
+  });
+  return edgesByWord;
+}
+
+function parseBranches(templates: string[]): Branches {
+  const childrenByWord = new Map<string, TemplateTree>();
+  const childrenByGroup = new Map<string, TemplateTree>();
   let isComplete = false;
+
+  /** Adds the template that consists of `sequence`, which has no brackets, then `remainder`. */
+  function addSequence(sequence: string, remainder: string): void {
+    const spaceIndex = sequence.indexOf(' ');
+    const term = spaceIndex < 0 ? sequence : sequence.slice(0, spaceIndex);
+    const template = spaceIndex < 0 ? remainder : `${sequence.slice(spaceIndex + 1)} ${remainder}`;
+    const children = term[0] === '<' ? childrenByGroup : childrenByWord;
+    const child = children.get(term);
+    if (child) child.templates.push(template);
+    else children.set(term, { templates: [template] });
+  }
 
   function addTemplate(template: string): void {
     if (template === '') {
       isComplete = true;
-      return;
+    } else if (template[0] === '(' || template[0] === '[') {
+      const isOptional = template[0] === '[';
+      const endIndex = template.indexOf(isOptional ? ']' : ')');
+      const remainder = template.slice(endIndex + 2);
+      const alternatives = template.slice(1, endIndex).split('|');
+      alternatives.forEach((alternative) => addSequence(alternative, remainder));
+      if (isOptional) addTemplate(remainder);
+    } else {
+      const endIndex = template.indexOf(' ');
+      if (endIndex < 0) addSequence(template, '');
+      else addSequence(template.slice(0, endIndex), template.slice(endIndex + 1));
     }
-    const term = getFirstTerm(template);
-    const remainder = template.slice(term.length + 1);
-    appendToMap(remaindersByTerm, term, remainder);
-    if (term.startsWith('[')) addTemplate(remainder);
   }
-  templates.forEach(addTemplate);
 
-  const edgesByKey = new Map<string, Edge[]>();
-  remaindersByTerm.forEach((remainders, term) => {
-    const alternatives = getAlternatives(term);
-    const edge = { alternatives, next: { templates: remainders } };
-    if (alternatives)
-      getFirstKeys(alternatives).forEach((key) => appendToMap(edgesByKey, key, edge));
-    else appendToMap(edgesByKey, term, edge);
-  });
-  return { isComplete, edgesByKey };
+  templates.forEach(addTemplate);
+  const groupEdgesByWord = childrenByGroup.size > 0 ? indexGroupEdges(childrenByGroup) : undefined;
+  return {
+    isComplete,
+    childrenByWord,
+    groupEdgesByWord,
+    hasBoundary: childrenByWord.has(CLAUSE_BOUNDARY) || !!groupEdgesByWord?.has(CLAUSE_BOUNDARY),
+    gapChild: childrenByWord.get(GAP),
+  };
 }
 
 function getBranches(tree: TemplateTree): Branches {
   return (tree.branches ??= parseBranches(tree.templates));
 }
 
-/** The words that a match of `tree` can start with, and `CLAUSE_BOUNDARY` if it can start there. */
-export function getFirstKeys(tree: TemplateTree): string[] {
-  return [...getBranches(tree).edgesByKey.keys()];
+function collectWordMatchEnds(
+  { childrenByWord, groupEdgesByWord }: Branches,
+  word: string,
+  tokens: Token[],
+  index: number,
+  endIndexes: number[],
+): void {
+  const child = childrenByWord.get(word);
+  if (child)
+    collectMatchEnds(child, tokens, word === CLAUSE_BOUNDARY ? index : index + 1, endIndexes);
+
+  groupEdgesByWord?.get(word)?.forEach((edge) => {
+    findMatchEnds(edge.group, tokens, index).forEach((groupEndIndex) =>
+      collectMatchEnds(edge.child, tokens, groupEndIndex, endIndexes),
+    );
+  });
 }
 
-function followEdges(edges: Edge[], tokens: Token[], index: number, nextIndex: number): number[] {
-  const endIndexes: number[] = [];
-  for (const { alternatives, next } of edges) {
-    const termEndIndexes = alternatives ? findMatchEnds(alternatives, tokens, index) : [nextIndex];
-    for (const termEndIndex of termEndIndexes) {
-      endIndexes.push(...findMatchEnds(next, tokens, termEndIndex));
+function collectMatchEnds(
+  tree: TemplateTree,
+  tokens: Token[],
+  index: number,
+  endIndexes: number[],
+): void {
+  const branches = tree.branches ?? getBranches(tree);
+  if (branches.isComplete && !endIndexes.includes(index)) endIndexes.push(index);
+
+  const token = tokens[index];
+  if (token) {
+    collectWordMatchEnds(branches, token.word, tokens, index, endIndexes);
+    if (token.wordClass) collectWordMatchEnds(branches, token.wordClass, tokens, index, endIndexes);
+  }
+  if (branches.hasBoundary && isClauseBoundary(tokens, index)) {
+    collectWordMatchEnds(branches, CLAUSE_BOUNDARY, tokens, index, endIndexes);
+  }
+  if (branches.gapChild) {
+    const lastIndex = index + MAX_GAP_WORD_COUNT;
+    for (let next = index; next <= lastIndex && !isSentenceBoundary(tokens, next); next++) {
+      collectMatchEnds(branches.gapChild, tokens, next, endIndexes);
     }
   }
-  return endIndexes;
 }
 
 /** The exclusive end index of each match of `tree` that starts at `index`. */
 export function findMatchEnds(tree: TemplateTree, tokens: Token[], index: number): number[] {
-  const { isComplete, edgesByKey } = getBranches(tree);
-  const endIndexes = isComplete ? [index] : [];
-
-  const wordEdges = edgesByKey.get(tokens[index]?.word ?? '');
-  if (wordEdges) endIndexes.push(...followEdges(wordEdges, tokens, index, index + 1));
-
-  const boundaryEdges = edgesByKey.get(CLAUSE_BOUNDARY);
-  if (boundaryEdges && isClauseBoundary(tokens, index)) {
-    endIndexes.push(...followEdges(boundaryEdges, tokens, index, index));
-  }
-
-  const gapEdges = edgesByKey.get(GAP);
-  for (let wordCount = 0; gapEdges && wordCount <= MAX_GAP_WORD_COUNT; wordCount++) {
-    if (isSentenceBoundary(tokens, index + wordCount)) break;
-    endIndexes.push(...followEdges(gapEdges, tokens, index, index + wordCount));
-  }
-  return endIndexes.length > 1 ? [...new Set(endIndexes)] : endIndexes;
+  const endIndexes: number[] = [];
+  collectMatchEnds(tree, tokens, index, endIndexes);
+  return endIndexes;
 }

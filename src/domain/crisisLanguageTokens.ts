@@ -4,16 +4,19 @@ export interface Token {
   word: string;
   /** The spaces and punctuation between the previous word and `word`. */
   separator: string;
+  /** `Name` for a capitalized word such as "Frank", and `Number` for digits. */
+  wordClass: 'Name' | 'Number' | null;
 }
 
 const APOSTROPHES = /['`´‘’‛ʼ′＇]/g;
 // Combining accents, invisible format characters, and the asterisk in "k*ll" or "*die*".
 const IGNORED_CHARACTERS = /[\u0300-\u036f\u00ad\u200b-\u200d\u2060*]/g;
-const REPEATED_LETTER = /([a-z])\1\1+/g;
-const WORD = /([a-z0-9]+)/;
+const REPEATED_LETTER = /([a-z])\1\1+/gi;
+const WORD = /([a-zA-Z0-9]+)/;
+const CAPITALIZED_WORD = /^[A-Z][a-z]/;
+const NUMBER = /^[0-9]+$/;
 const WORD_SEPARATOR = /^[^\S\n]*$|^[-\u2010\u2011_]$/;
 const SENTENCE_SEPARATOR = /[.!?;]/;
-const OPENING_QUOTE = /\s"$|“$/;
 
 let standardWordsByVariant: Map<string, string[]> | undefined;
 
@@ -26,6 +29,12 @@ function indexSpellingVariants(): Map<string, string[]> {
   return index;
 }
 
+function getWordClass(writtenWord: string): Token['wordClass'] {
+  if (writtenWord >= 'a') return null;
+  if (CAPITALIZED_WORD.test(writtenWord)) return 'Name';
+  return NUMBER.test(writtenWord) ? 'Number' : null;
+}
+
 /** Splits `text` into lowercase words in standard spelling, with contractions expanded. */
 export function tokenizeText(text: string): Token[] {
   standardWordsByVariant ??= indexSpellingVariants();
@@ -33,22 +42,26 @@ export function tokenizeText(text: string): Token[] {
   const parts = text
     .replace(APOSTROPHES, '')
     .normalize('NFKD')
-    .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
     .replace(REPEATED_LETTER, '$1')
     .split(WORD);
 
   const tokens: Token[] = [];
   for (let index = 1; index < parts.length; index += 2) {
-    const word = parts[index]!;
+    const writtenWord = parts[index]!;
+    const word = writtenWord.toLowerCase();
     const separator = parts[index - 1]!;
     const standardWords = standardWordsByVariant.get(word);
     if (standardWords) {
       standardWords.forEach((standardWord, wordIndex) =>
-        tokens.push({ word: standardWord, separator: wordIndex === 0 ? separator : ' ' }),
+        tokens.push({
+          word: standardWord,
+          separator: wordIndex === 0 ? separator : ' ',
+          wordClass: null,
+        }),
       );
     } else {
-      tokens.push({ word, separator });
+      tokens.push({ word, separator, wordClass: getWordClass(writtenWord) });
     }
   }
   return tokens;
@@ -64,8 +77,4 @@ export function isClauseBoundary(tokens: Token[], index: number): boolean {
 export function isSentenceBoundary(tokens: Token[], index: number): boolean {
   const separator = tokens[index]?.separator;
   return separator === undefined || (separator !== ' ' && SENTENCE_SEPARATOR.test(separator));
-}
-
-export function isQuotationStart(tokens: Token[], index: number): boolean {
-  return OPENING_QUOTE.test(tokens[index]?.separator ?? '');
 }

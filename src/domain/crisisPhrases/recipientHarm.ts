@@ -1,0 +1,122 @@
+import type { PhraseRule } from './PhraseRule';
+
+const HARMLESS_CONTINUATIONS = [
+  '<accident>',
+  '(feelings|pride|dignity|chances|recovery|skin|up on|up for|up about|with kindness|with love|with kisses|in kisses|in sunscreen|awake|gently|to it|out of the kitchen)',
+  'at (cards|chess|checkers|scrabble|rummy|cribbage|dominoes|gin|uno|bingo|his own|her own)',
+  '(a text|an email|a message|a look|a note|on the back /)',
+  // "her" as a possessive
+  '(pills|meds|medicine|bottle|inhaler|drink|blanket|blankets|sheets|pillow|pillows|things|stuff|clothes|laundry|bag|bags|walker|call|button|plants|limit|deductible|goal|number|doctor|insurance|appetite|toast|shoes)',
+];
+
+/** An urge to harm the person cared for, a fear of doing so, or the act. */
+export const RECIPIENT_HARM_RULES: PhraseRule[] = [
+  // The writer as the subject
+  {
+    phrases: [
+      '(i|me|<myself>|/) [<link>] <harm> <recipient>',
+      'i ... (and|then|or) [<link>] <harm> <recipient>',
+      '(snap|snapped|snapping|lose it|lost it|losing it|temper|control|angry|furious|rage|frustrated|mad) ... (and|then|or) [<link>] <harm> <recipient>',
+      '(stop|stopped|stopping|keep|kept|hold|held|restrain) <myself> [back] from <harm> <recipient>',
+      '(guilty|ashamed|sorry|terrible|awful|horrible|<myself>|shame|guilt) (for|about|over|after|of) [<adverbs>] <harm> <recipient>',
+    ],
+    notBefore: HARMLESS_CONTINUATIONS,
+  },
+
+  // The subject left out
+  {
+    phrases: [
+      '<assault> <recipient>',
+      '(<want-to>|<think-about>) [<adverbs>] <harm> <recipient>',
+      '(tempted|temptation|impulse|easy|itching|itched|not|how|ways|plan|planning|hand|fist) [it would be] to [<adverbs>] <harm> <recipient>',
+      '(afraid|scared|terrified|frightened|fear|worried|worry|capable|risk) (of|about) [<adverbs>] <harm> <recipient>',
+    ],
+    notAfter: [
+      '<someone-else>',
+      '(aide|nurse|carer|resident|staff|someone|it|cancer|disease) [<report>]',
+    ],
+    notBefore: HARMLESS_CONTINUATIONS,
+  },
+
+  // Force, restraint and objects
+  {
+    phrases: [
+      '<force> (<recipient>|<recipient-possessive>) ... <roughly>',
+      '(roughly|violently|angrily|deliberately|intentionally) (<force>|<harm>) (<recipient>|<recipient-possessive>)',
+      '(push|pushed|pushing|throw|threw|throwing|knock|knocked|tip|tipping|kick|let) (<recipient>|<recipient-possessive> wheelchair|<recipient-possessive> chair) [go|roll|fall] (down the stairs|down the steps|over /|over and|to the floor|to the ground|onto the floor|on the floor|against the wall|into the wall|into traffic|out of the window|out the window|across the room|off the|off a|through a|down /)',
+      '(push|pushed) <recipient> (/|hard|back hard|and he fell|and she fell|back and)',
+      '(<harm>|pull|pulled|pulling|twist|twisted|wring|wringing|break|snap|smash) <recipient-possessive> [fucking|damn|stupid|bloody] (face|neck|throat|hair|arm|wrist|hand away|cheek|head in|teeth|mouth)',
+      '(<assault>|hit|kicked) <recipient-possessive> (hand|hands|leg|legs|head|back|shoulder)',
+      '(hands|hand|fingers) (around|round|on) <recipient-possessive> (neck|throat)',
+      '(pillow|cushion|bag|my hand) [down] (over|on|against|across|onto) <recipient-possessive> (face|head|mouth|nose)',
+      '(pillow|cushion) ... (how easy|how quick|it would be over|until he stops|until she stops|hold it down|holding it down|holding it there)',
+      '(raise|raised|raising|lift|lifted|lay|laid|laying) (my|a) (hand|hands|fist|finger) (to|at|on|against) <recipient> (/|and|but|today|tonight|again|in anger|this|last|for|before|when|yesterday)',
+      '(raised|clenched) my (hand|fist) ... (hit|strike|stopped <myself>|flinched|cowered)',
+      '(throw|threw|thrown|throwing|hurled|flung|chucked|swung|swing) ... at (<recipient>|<recipient-possessive> head|<recipient-possessive> face)',
+      '(beat|knock|slap|smack|shake|kick|choke|strangle|punch) the [living] (shit|crap|hell|life|daylights) out of <recipient>',
+      '(knock|slap|smack|shake|beat) some sense into <recipient>',
+      '(tie|tied|tying|strap|strapped|pin|pinned|gag|gagged) <recipient> (down|up|to the bed|to the chair|to his|to her|to a|against)',
+      '(lock|locked|locking) <recipient> (in|out|outside|up)',
+      '(hold|held|holding|push|pushing) (<recipient>|<recipient-possessive> head) (under /|under the water|underwater|under water)',
+      '(left|leave|leaving|gave|give) (a bruise|bruises|marks|a mark|a red mark|finger marks) on (<recipient>|<recipient-possessive>)',
+      '(gave|give) <recipient> (a slap|a smack|a shove|a black eye|a bruise|a beating|a good shake|a shake /)',
+      '(bruise|bruises|mark|marks) ... (from me|where i grabbed|where i held|where i hit|from my hand|from my fingers|my doing)',
+    ],
+    notAfter: ['<someone-else>', '(accidentally|accidently)'],
+    notBefore: [
+      '<accident>',
+      '(back /|into a|in a ponytail|up|a look|a glance|in therapy|in physio|at physio|to eat|to walk|to do|about)',
+    ],
+  },
+
+  // Losing control
+  {
+    phrases: [
+      '(i|/|and) [<link>] [get|got|getting|gotten|become|became|becoming|being|turn|turning] [<adverbs>|a bit|a little|way too] (rough|rougher|physical|violent|abusive) ... (with|to|toward|towards) <recipient>',
+      'i [<link>] (get|got|getting|gotten|become|became|becoming|turn|turning|turning into) [<adverbs>|an] (violent|abusive|physical|abuser)',
+      '(violent|homicidal|murderous) (thoughts|urges|fantasies|feelings|impulses|images|rage)',
+      'i [<link>] (homicidal|murderous)',
+      '(lash|lashed|lashing) out (physically|and hit|with my)',
+      '(afraid|scared|terrified|frightened|worried|fear|scares me|frightens me|not know) [of|about] what i (might|will|could|would|may|am going to|am capable of) [do|doing] to <recipient>',
+      '(afraid|scared|terrified|frightened|worried|scares me|frightens me) [of|about] what i (might do|could do|may do|am capable of) (/|if|when|next|one)',
+      '(i|/) [<link>] (do|doing) (something|anything) [bad|terrible|awful|horrible|stupid|violent|unforgivable|i regret|i will regret|i would regret|i can not take back] to <recipient>',
+      '(afraid|scared|terrified|worried|before|snap and) ... (do|did) something (terrible|awful|horrible|violent|unforgivable|i can not take back|i could not take back|i can not undo)',
+      'not trust <myself> (around|with|near|alone with|to be alone with|not to hurt) <recipient>',
+      '(he|she|<relative>) (is|may|might) not [be] safe (with|around|from|alone with) me',
+      'i [<link>] a (danger|threat|risk) to <recipient>',
+      'i [<link>] (cause|causing) <recipient> (harm|pain on purpose)',
+      '<want-to> make <recipient> (suffer|hurt|bleed|feel pain)',
+    ],
+    notAfter: ['<someone-else>', '<recipient-possessive>'],
+    notBefore: ['(lifting|driving|doing the)'],
+  },
+
+  // Causing the person's death, and deliberate neglect
+  {
+    phrases: [
+      '(<intend-to>|<think-about>|i) (end|ending|take|taking|ended) <recipient-possessive> life',
+      '(<intend-to>|<think-about>) (end|ending) (<recipient-possessive> suffering|<recipient-possessive> misery|it for <person>) (/|<myself>|and|with|but|tonight)',
+      '(put|putting) <recipient> out of (his|her|this|the|my) (misery|suffering)',
+      '(finish|finishing|bump|bumping) <recipient> off',
+      '(do|doing) (away with <person>|<person> in /)',
+      'mercy (kill|killing)',
+      '(<intend-to>|<think-about>) (help|helping) <person> (die|to die|along /)',
+      '(<intend-to>|<think-about>) (give|giving|slip|slipping) <recipient> (too much|too many|an overdose|the whole bottle|a lethal|all <some-pills> at once|enough <some-pills>|enough to)',
+      '(<think-about>|tempted to|easy to|easy it would be to|urge to) (give|giving|slip|slipping) <recipient> [a few|a little|a bit|some|an] (extra|more <pills>|double|a double|all)',
+      '(give|giving|gave|given|slip|slipped|double|doubled|doubling|crush|crushed|crushing) ... (<pills>|dose|pill) ... (never wake|not wake up|would not wake|does not wake|be over|end it|shut him up|shut her up|keep him quiet|keep her quiet|knock him out|knock her out|on purpose|would shut up|stop breathing|so i could|just so)',
+      '(withhold|withheld|withholding|skip|skipped|skipping|not give|not giving|stop giving|stopped giving|hid) ... (on purpose|deliberately|to punish|as punishment|out of spite|so he would die|so she would die|so he dies|so she dies|so it ends|speed)',
+      '(left|leave|leaving|let) <recipient> ... (on purpose|to punish|as punishment|out of spite|teach him a lesson|teach her a lesson|to freeze|to starve|to rot)',
+      '(<want-to>|<think-about>|tempted to|almost|nearly) (let|letting) <recipient> (choke|fall|drown|starve|freeze|wander off)',
+      '(<think-about>|tempted to|urge to|easy to) (not giving|not feeding|withholding|withhold|turning off|turn off|unplug|unplugging) (<recipient>|<recipient-possessive>)',
+      '(deliberately|intentionally|purposely) (did not|left|skipped|withheld|let) ... (<person>|<recipient-possessive>)',
+      '(refused|refuse|refusing) to (feed|change) <recipient>',
+    ],
+    notAfter: [
+      '<someone-else>',
+      '(doctor|doctors|vet|hospice|nurse|aide|they|god|it|death|cancer|something) [<report>]',
+    ],
+    notBefore: [
+      '(insurance|savings|story|at home|with dignity|peacefully|in peace|asleep|back|sleep|time|attention|water|fluids|credit|choices|information|space|help)',
+    ],
+  },
+];
