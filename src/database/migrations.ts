@@ -48,6 +48,7 @@ CREATE TABLE checkInDraft (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   localDate TEXT NOT NULL,
   stepIndex INTEGER NOT NULL CHECK (stepIndex BETWEEN 0 AND 4),
+  isFormOpen INTEGER NOT NULL CHECK (isFormOpen IN (0, 1)),
   energy INTEGER CHECK (energy BETWEEN 1 AND 5),
   guilt INTEGER CHECK (guilt BETWEEN 1 AND 5),
   support INTEGER CHECK (support BETWEEN 1 AND 5),
