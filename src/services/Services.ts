@@ -4,6 +4,7 @@ import type { BillingService } from './BillingService';
 import type { Clock } from './Clock';
 import type { DatabaseFile } from './Database';
 import type { FileService } from './FileService';
+import type { InputService } from './InputService';
 import type { LifecycleService } from './LifecycleService';
 import type { LocaleService } from './LocaleService';
 import type { NotificationService } from './NotificationService';
@@ -35,6 +36,7 @@ export interface Services {
   clock: Clock;
   databaseFile: DatabaseFile;
   files: FileService;
+  input: InputService;
   lifecycle: LifecycleService;
   locale: LocaleService;
   notifications: NotificationService;
