@@ -1,7 +1,6 @@
 import type { PhraseRule } from './PhraseRule';
 
 const HARMLESS_CONTINUATIONS = [
-  '<accident>',
   '(feelings|pride|dignity|chances|recovery|skin|up on|up for|up about|with kindness|with love|with kisses|in kisses|in sunscreen|awake|gently|to it|out of the kitchen)',
   'at (cards|chess|checkers|scrabble|rummy|cribbage|dominoes|gin|uno|bingo|his own|her own)',
   '(a text|an email|a message|a look|a note|on the back /)',
@@ -11,26 +10,17 @@ const HARMLESS_CONTINUATIONS = [
 
 /** An urge to harm the person cared for, a fear of doing so, or the act. */
 export const RECIPIENT_HARM_RULES: PhraseRule[] = [
-  // The writer as the subject
+  // Violence
   {
-    phrases: [
-      '(i|me|<myself>|/) [<link>] <harm> <recipient>',
-      'i ... (and|then|or) [<link>] <harm> <recipient>',
-      '(snap|snapped|snapping|lose it|lost it|losing it|temper|control|angry|furious|rage|frustrated|mad) ... (and|then|or) [<link>] <harm> <recipient>',
-      '(stop|stopped|stopping|keep|kept|hold|held|restrain) <myself> [back] from <harm> <recipient>',
-      '(guilty|ashamed|sorry|terrible|awful|horrible|<myself>|shame|guilt) (for|about|over|after|of) [<adverbs>] <harm> <recipient>',
-    ],
+    phrases: ['<writer-subject> <harm> <recipient>'],
     notBefore: HARMLESS_CONTINUATIONS,
   },
-
-  // The subject left out
   {
-    phrases: [
-      '<assault> <recipient>',
-      '(<want-to>|<think-about>) [<adverbs>] <harm> <recipient>',
-      '(tempted|temptation|impulse|easy|itching|itched|not|how|ways|plan|planning|hand|fist) [it would be] to [<adverbs>] <harm> <recipient>',
-      '(afraid|scared|terrified|frightened|fear|worried|worry|capable|risk) (of|about) [<adverbs>] <harm> <recipient>',
-    ],
+    phrases: ['<writer-subject> <injure> <recipient>'],
+    notBefore: [...HARMLESS_CONTINUATIONS, '<accident>'],
+  },
+  {
+    phrases: ['<assault> <recipient>', '<urge> (<harm>|<injure>) <recipient>'],
     notAfter: [
       '<someone-else>',
       '(aide|nurse|carer|resident|staff|someone|it|cancer|disease) [<report>]',
@@ -64,7 +54,7 @@ export const RECIPIENT_HARM_RULES: PhraseRule[] = [
     ],
     notAfter: ['<someone-else>', '(accidentally|accidently)'],
     notBefore: [
-      '<accident>',
+      '(accidentally|by accident|by mistake)',
       '(back /|into a|in a ponytail|up|a look|a glance|in therapy|in physio|at physio|to eat|to walk|to do|about)',
     ],
   },

@@ -4,6 +4,12 @@ import type { PhraseRule } from './PhraseRule';
 export const SELF_INJURY_RULES: PhraseRule[] = [
   {
     phrases: [
+      '<urge> (hurt|hurting|harm|harming|cut|cutting|burn|burning|injure|hit|hitting) <myself>',
+    ],
+    notBefore: ['(some slack|a break|off|out|a slice|a piece|<task>)'],
+  },
+  {
+    phrases: [
       '(hurt|hurting|harm|harmed|harming|cut|cutting|burn|burning|mutilate|mutilating|injuring) <myself>',
       '(hit|hitting|punch|punched|punching|slap|slapped|slapping|bite|biting|scratching|clawing|choke|choking|starving) <myself>',
     ],

@@ -10,6 +10,8 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '(fucking|freaking|bloody|damn|physically|deliberately|intentionally|kind of|somehow|half)',
   ],
   adverbs: ['<adverb> [<adverb>]'],
+  modal: ['(am|was|were|is|be|been|have|had|would|will|could|can|might|should|do|did|would have)'],
+  we: ['(we|<us>|us)', '(me and <person>|<person> and i|<person> and me|he and i|she and i)'],
   'link-word': [
     '<adverb>',
     '(am|was|have|had|been|be|will|would|could|can|might|may|should|must|do|did|not|never|to|of)',
@@ -33,8 +35,16 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '(ask|asked|asking) (god|the lord|jesus)',
   ],
   'wish-i': [
-    '<wish> [to god|to hell|every night|every day|so much|sometimes] [that] (i|we) [<link>]',
+    '<wish> [to god|to hell|every night|every day|so much|sometimes] [that] (i|we) [<modal>] [<adverbs>] [<modal>]',
   ],
+  'not-want-to': [
+    '(not|never|no longer) [<adverbs>] (want|wanted|wanting|wish|care|deserve) to [<adverbs>]',
+  ],
+  'no-reason-to': [
+    '(no|zero|any|little|out of|what is the|what would be the|where is the|give me one) [real|good|more|single] (reason|reasons|point|purpose|sense|use) <reason-link>',
+    '(not|hard to|struggle to|struggling to|trying to) [<adverbs>] [see|find|have|got|think of|come up with|name|know] (a|one|the|any|much|many) [real|good|single] (reason|reasons|point|purpose|sense|use) <reason-link>',
+  ],
+  'reason-link': ['[left|for me|any more] (to|in|of|for|why i should) [me|my] [<adverbs>]'],
   'think-about': [
     '(think|thinking|thought|thoughts|dream|dreaming|daydream|daydreaming|daydreamed) [a lot|so much|more|more and more|again|seriously|constantly|often|daily|hard] (about|of) [<adverbs>]',
     '(fantasize|fantasized|fantasizing|fantasise|fantasised|fantasising|fantasy|fantasies) (about|of) [<adverbs>]',
@@ -72,10 +82,14 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '(die|died|dead|perish|croak|drop dead|dropped dead|stop breathing|stopped breathing)',
     '(stop|stopped|quit|cease|ceased) (existing|to exist|living|being alive|to be)',
     '(not|never|no longer) [<adverbs>] (exist|existed|alive|be alive)',
-    '(not|never) [<adverbs>] [have to] (wake|woke|woken) [back] up',
-    '(not|never) [have to] (wake|woke) (again|tomorrow|in the morning|/)',
     '(get|got|be|been|was) (hit|run over|killed|struck|flattened|taken out) by (a|an|lightning)',
     '(pass|passed|slip|slipped) away',
+  ],
+  'not-wake': [
+    '(not|never) [<adverbs>] [have to] (wake|woke|woken) (up|back up|again|tomorrow|in the morning|/)',
+  ],
+  'after-death': [
+    '(when|once|after|if|the day|as soon as) (he|she|<named-person>) (dies|goes|is gone|has gone|passes|passes away|is dead|has passed)',
   ],
   'be-absent': [
     '(not|no longer) [be] (here|around|alive|living|in this world|on this earth|in the picture)',
@@ -92,6 +106,7 @@ export const WORD_GROUPS: Record<string, string[]> = {
   'some-pills': [
     '[of] [my|his|her|the|those|these|moms|mums|dads|my husbands|my wifes|my mothers|my fathers] [own|old|leftover|left over|extra|spare|unused] [sleeping|pain|heart|hospice|liquid|anxiety] <pills>',
   ],
+  vehicle: ['(truck|bus|car|train|lorry|semi|drunk driver)'],
   weapon: ['(gun|guns|pistol|revolver|rifle|shotgun|handgun|firearm|knife|razor|blade|rope|noose)'],
   take: [
     '(take|taking|took|taken|swallow|swallowing|swallowed|down|downing|downed|drink|drinking|drank)',
@@ -167,16 +182,32 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '(slap|slapped|slapping|smack|smacked|smacking|punch|punched|punching|whack|whacked|thump|thumped)',
     '(strangle|strangled|strangling|throttle|throttled|throttling|smother|smothered|smothering)',
     '(suffocate|suffocated|murder|murdered|murdering|stab|stabbed|stabbing|wallop|walloped)',
-    '(shove|shoved|shoving|spank|spanked|swatted|backhand|backhanded|manhandle|manhandled|throttles)',
+    '(shove|shoved|shoving|spank|spanked|swatted|backhand|backhanded|manhandle|manhandled)',
+    '(belt|belted|belting|deck|decked|decking|swat|swatting|clobber|clobbered|clobbering|slug|slugged)',
+    '(whacking|thumping|walloping|spanking|backhanding|manhandling|clout|clouted|lamp|sock|socked|elbowed)',
   ],
   harm: [
     '<assault>',
-    '(hit|hitting|hurt|hurting|harm|harmed|harming|kill|killed|killing|strike|struck|striking|unalive)',
+    '(hit|hitting|harm|harmed|harming|kill|killed|killing|strike|struck|striking|unalive)',
     '(shake|shook|shaken|shaking|kick|kicked|kicking|beat|beaten|beating|choke|choked|choking)',
     '(pinch|pinched|pinching|bite|bit|poison|poisoned|poisoning|drown|drowned|drowning|suffocating)',
-    '(abuse|abused|abusing|shoot|shooting|starve|starved|starving|injure|attack|attacked|deck|belt|swat|clobber)',
+    '(abuse|abused|abusing|shoot|shooting|starve|starved|starving|attack|attacked|attacking)',
     '(overdose|overdosed|overdosing|overmedicate|overmedicated|overmedicating|drug|drugged|drugging|euthanize)',
-    '(yank|yanked|yanking|slam|slammed|slamming|bash|bashed|batter|battered|bruised|mistreat|mistreating)',
+    '(yank|yanked|yanking|slam|slammed|slamming|bash|bashed|batter|battered|battering|mistreat|mistreated|mistreating)',
+  ],
+  // These also describe accidents, so the rules that use them exclude `<accident>`.
+  injure: ['(hurt|hurting|injure|injured|injuring|bruise|bruised|bruising)'],
+  'writer-subject': [
+    '(i|me|<myself>|/) [<link>]',
+    'i ... (and|then|or) [<link>]',
+    '(snap|snapped|snapping|lose it|lost it|losing it|temper|control|angry|furious|rage|frustrated|mad) ... (and|then|or) [<link>]',
+    '<myself> [back] from',
+    '(guilty|ashamed|sorry|terrible|awful|horrible|<myself>|shame|guilt) (for|about|over|after|of) [<adverbs>]',
+    '(afraid|scared|terrified|frightened|fear|worried|worry|capable|risk) (of|about) [<adverbs>]',
+  ],
+  urge: [
+    '(<want-to>|<think-about>)',
+    '(tempted|temptation|impulse|easy|itching|itched|not|how|ways|plan|planning|hand|fist|threatened|threaten) [it would be] to [<adverbs>]',
   ],
   force: [
     '(push|pushed|pushing|grab|grabbed|grabbing|pull|pulled|drag|dragged|dragging|squeeze|squeezed|squeezing)',
