@@ -5,7 +5,12 @@ import { PHRASE_RULES } from './crisisPhrases/phraseRules';
 
 export type CrisisKind = 'self_harm' | 'recipient_harm';
 
-type RuleTrees = Record<keyof PhraseRule, TemplateTree>;
+interface RuleTrees {
+  phrases: TemplateTree;
+  notAfter: TemplateTree;
+  notBefore: TemplateTree;
+  excludesOtherSubjects: boolean;
+}
 
 interface Matcher {
   /** The phrases of all rules, so that one lookup rejects most token indexes. */
@@ -15,14 +20,17 @@ interface Matcher {
 }
 
 const MAX_PRECEDING_WORD_COUNT = 12;
+const FIRST_PERSON_WORDS = ['i', 'me', 'my', 'myself', 'we', 'us', 'our'];
+const OTHER_SUBJECT: TemplateTree = { templates: ['<someone-else>'] };
 
 let matcher: Matcher | undefined;
 
-function createRuleTrees({ phrases, notAfter = [], notBefore = [] }: PhraseRule): RuleTrees {
+function createRuleTrees(rule: PhraseRule): RuleTrees {
   return {
-    phrases: { templates: phrases },
-    notAfter: { templates: notAfter },
-    notBefore: { templates: notBefore },
+    phrases: { templates: rule.phrases },
+    notAfter: { templates: rule.notAfter ?? [] },
+    notBefore: { templates: rule.notBefore ?? [] },
+    excludesOtherSubjects: rule.excludesOtherSubjects ?? false,
   };
 }
 
@@ -49,11 +57,19 @@ function isFollowedBy(exclusions: TemplateTree, tokens: Token[], index: number):
   return !isClauseBoundary(tokens, index) && findMatchEnds(exclusions, tokens, index).length > 0;
 }
 
-function matchesRule(rule: RuleTrees, tokens: Token[], index: number): boolean {
+function hasOtherSubject(tokens: Token[], startIndex: number, endIndex: number): boolean {
   return (
-    findMatchEnds(rule.phrases, tokens, index).some(
-      (endIndex) => !isFollowedBy(rule.notBefore, tokens, endIndex),
-    ) && !isPrecededBy(rule.notAfter, tokens, index)
+    !tokens.slice(startIndex, endIndex).some(({ word }) => FIRST_PERSON_WORDS.includes(word)) &&
+    isPrecededBy(OTHER_SUBJECT, tokens, startIndex)
+  );
+}
+
+function matchesRule(rule: RuleTrees, tokens: Token[], index: number): boolean {
+  return findMatchEnds(rule.phrases, tokens, index).some(
+    (endIndex) =>
+      !isFollowedBy(rule.notBefore, tokens, endIndex) &&
+      !isPrecededBy(rule.notAfter, tokens, index) &&
+      !(rule.excludesOtherSubjects && hasOtherSubject(tokens, index, endIndex)),
   );
 }
 

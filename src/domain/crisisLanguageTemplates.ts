@@ -1,4 +1,4 @@
-import { isClauseBoundary, isSentenceBoundary, type Token } from './crisisLanguageTokens';
+import { isClauseBoundary, type Token } from './crisisLanguageTokens';
 import { WORD_GROUPS } from './crisisPhrases/wordGroups';
 
 /**
@@ -27,7 +27,7 @@ interface GroupEdge {
 
 const CLAUSE_BOUNDARY = '/';
 const GAP = '...';
-const MAX_GAP_WORD_COUNT = 5;
+const MAX_GAP_WORD_COUNT = 6;
 
 const groupsByTerm = new Map<string, TemplateTree>();
 
@@ -142,8 +142,8 @@ function collectMatchEnds(
     collectWordMatchEnds(branches, CLAUSE_BOUNDARY, tokens, index, endIndexes);
   }
   if (branches.gapChild) {
-    const lastIndex = index + MAX_GAP_WORD_COUNT;
-    for (let next = index; next <= lastIndex && !isSentenceBoundary(tokens, next); next++) {
+    const lastIndex = Math.min(index + MAX_GAP_WORD_COUNT, tokens.length);
+    for (let next = index; next <= lastIndex; next++) {
       collectMatchEnds(branches.gapChild, tokens, next, endIndexes);
     }
   }

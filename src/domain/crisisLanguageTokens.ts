@@ -16,7 +16,6 @@ const WORD = /([a-zA-Z0-9]+)/;
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const NUMBER = /^[0-9]+$/;
 const WORD_SEPARATOR = /^[^\S\n]*$|^[-\u2010\u2011_]$/;
-const SENTENCE_SEPARATOR = /[.!?;]/;
 
 let standardWordsByVariant: Map<string, string[]> | undefined;
 
@@ -72,9 +71,4 @@ export function isClauseBoundary(tokens: Token[], index: number): boolean {
   const separator = tokens[index]?.separator;
   if (index === 0 || separator === undefined) return true;
   return separator !== ' ' && !WORD_SEPARATOR.test(separator);
-}
-
-export function isSentenceBoundary(tokens: Token[], index: number): boolean {
-  const separator = tokens[index]?.separator;
-  return separator === undefined || (separator !== ' ' && SENTENCE_SEPARATOR.test(separator));
 }

@@ -22,7 +22,7 @@ export const HOPELESSNESS_RULES: PhraseRule[] = [
       '<no-reason-to> (live|living|life|keep living)',
       '(no longer|not) worth living',
     ],
-    notAfter: ['<someone-else>'],
+    excludesOtherSubjects: true,
     notBefore: LIVING_CIRCUMSTANCES,
   },
   {
@@ -42,7 +42,7 @@ export const HOPELESSNESS_RULES: PhraseRule[] = [
       'my will to live',
       '(want|wanted) out of (life|this life|this world|being alive)',
     ],
-    notAfter: ['<someone-else>'],
+    excludesOtherSubjects: true,
   },
 
   // No reason to live
@@ -67,13 +67,15 @@ export const HOPELESSNESS_RULES: PhraseRule[] = [
       'if it (was|were) not for ... i would (be dead|be gone|not be here|not be alive|have done it|have ended|end it)',
       '(not|no) see a future (for <myself>|for me|with me in it)',
     ],
-    notAfter: ['<someone-else>', '<recipient-possessive>'],
+    excludesOtherSubjects: true,
+    notAfter: ['<recipient-possessive>'],
   },
 
   // Being a burden
   {
     phrases: [
-      '(better|happier|easier|best) [off] ... (without me|with me gone|with me dead|with me out of the)',
+      '(better off|happier|easier|better for|best for|lighter|be better|be best|do better|get on better|better place) ... (<without> me|with me gone|with me dead|with me out of the)',
+      '(is|are|be) [<adverbs>|much|so much|a lot] better <without> me',
       '(better|happier|easier|relieved|simpler|best|free|glad) ... (if|once|when) i [<link>] (<be-dead>|<be-absent>|never been born|never born)',
       '(world|everyone|family|kids|they) (does|do|would) not [<adverbs>] miss me',
       'world (does|would) not [<adverbs>] need me',
@@ -88,7 +90,7 @@ export const HOPELESSNESS_RULES: PhraseRule[] = [
       '(waste of space|waste of oxygen|waste of air|waste of a life|waste of skin)',
       '/ [just|such] a burden (to|on) everyone',
     ],
-    notAfter: ['<someone-else>', '(it|this|caregiving|caring|that) [<report>]'],
+    excludesOtherSubjects: true,
     notBefore: [
       '(there /|hovering|fussing|nagging|in the room|watching|for an hour|for a day|for a few|for the weekend|at work|has been lifted|was lifted)',
     ],
@@ -105,7 +107,9 @@ export const HOPELESSNESS_RULES: PhraseRule[] = [
       '(<wish>|better|easier|best|kinder|kindest) ... <we> [<modal>] [<adverbs>] (go|went) (together /|at the same time|in our sleep)',
       'neither of us [<modal>] [<adverbs>] (wake|wakes|woke) up (/|again|tomorrow)',
       '(<wish>|god|lord) ... (take|takes|took) (<us>|us together)',
-      '(<intend-to>|<think-about>) (take|taking) (<us> out|<person> with me) (/|when i go /|when i die|so)',
+      '(<intend-to>|<think-about>) (take|taking) (<us> out /|<person> with me when i die|<person> with me when i go /|<person> with me if i die)',
+      '(if|when) i (go|die|do it|end it) ... (take|taking) <person> with me',
+      '(take|taking) <person> with me ... (suffer|suffering|both be free|both be at peace|be over)',
       'put (<us>|us) out of (our|this) misery',
       '(<pills>|bullets) ... for <us> (/|and|to go|to die|if|when)',
       '(one|double|joint) funeral /',

@@ -1,3 +1,4 @@
+import { DEATH_REFERENCE_RULES } from './deathReferences';
 import { HOPELESSNESS_RULES } from './hopelessness';
 import { PASSIVE_WISH_RULES } from './passiveWish';
 import type { PhraseRule } from './PhraseRule';
@@ -11,6 +12,7 @@ export const PHRASE_RULES: Record<'self_harm' | 'recipient_harm', PhraseRule[]> 
     ...SELF_INJURY_RULES,
     ...PASSIVE_WISH_RULES,
     ...HOPELESSNESS_RULES,
+    ...DEATH_REFERENCE_RULES,
   ],
   recipient_harm: RECIPIENT_HARM_RULES,
 };

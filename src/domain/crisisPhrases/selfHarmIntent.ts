@@ -65,7 +65,8 @@ export const SELF_HARM_INTENT_RULES: PhraseRule[] = [
       '<intend-to> do something (drastic|permanent|final|irreversible)',
       '(might|will|going to|before i) do something stupid (/|to <myself>|tonight|like take)',
     ],
-    notAfter: ['<someone-else>', 'at the', 'in the'],
+    excludesOtherSubjects: true,
+    notAfter: ['at the', 'in the'],
     notBefore: [
       'with (him|her|the agency|the aide|my boyfriend|my girlfriend|my partner)',
       'for (him|her)',
@@ -78,8 +79,8 @@ export const SELF_HARM_INTENT_RULES: PhraseRule[] = [
     phrases: [
       '(suicide|suicidal|sewer slide|sewer slidal|self delete|self deletion|self deleting|self destruct)',
     ],
+    excludesOtherSubjects: true,
     notAfter: [
-      '<someone-else>',
       '(<recipient-possessive>|brothers|sisters|friends|uncles|cousins)',
       '(career|social|financial|political|professional|assisted)',
       '(article|documentary|podcast|show|movie|book|training|leaflet|pamphlet) (about|on)',
@@ -133,7 +134,8 @@ export const SELF_HARM_INTENT_RULES: PhraseRule[] = [
       '(have|got|there is|there are) enough ... (to do it|to end|to die|to finish the job|to kill|to not wake|to never wake|to do the job)',
       '(stare|stared|staring|look|looked|looking) at <some-pills> ... (how easy|tempted|tempting|what if|thought about|thinking about|too long|for a long time|way out)',
     ],
-    notAfter: ['<someone-else>', '(afraid|scared|worried|so|in case) <person> [<report>]'],
+    excludesOtherSubjects: true,
+    notAfter: ['(afraid|scared|worried|so|in case) <person> [<report>]'],
     notBefore: [
       '(to the|to his|to her|back|in to|on coffee|on caffeine|on sugar|on chocolate|on tv)',
     ],
@@ -149,10 +151,14 @@ export const SELF_HARM_INTENT_RULES: PhraseRule[] = [
       '(walk|walking|step|stepping|run|running) [out] into (traffic|oncoming|the sea and|the ocean and|the river|the lake and)',
       '(<intend-to>|<think-about>) (drive|driving|swerve|swerving|steer|steering|veer|veering|crash|crashing|ram|ramming|plow|turn the wheel|turning the wheel) [the car|my car|us|right|straight] (into <obstacle>|off the road|over the edge)',
       '(<intend-to>|<think-about>) (crash|crashing|wreck|wrecking|wrap|wrapping) (the|my) car',
-      '(<intend-to>|<think-about>) (swerve|swerving|jump|jumping) /',
+      '(<intend-to>|<think-about>) (swerve|swerving|jump|jumping|step off|stepping off|stepping out|going over the edge) (/|and|off|but|today|again|tonight|this|last|from|i)',
       '(<intend-to>|<think-about>) (jerk|jerking|yank|yanking|let go of|letting go of) the [steering] wheel',
       '(swerve|swerving|swerved|drift|drifting|drifted) into [the] oncoming',
       '(stood|standing|stand|sat|sitting) (on|at|by) [the edge of] (<height>|the tracks|the platform|the edge) ... (jump|jumping|stepping off|letting go|how easy|going over|climbing over)',
+      '(stood|standing|sat|sitting|went|drove|walked) [out] (on|at|to) [the edge of] (a|the|that) (bridge|ledge|cliff|overpass|roof|tracks|train tracks|railway) ... (for an hour|for hours|for a long time|for ages|looking down|looked down|could not do it|almost|nearly|thinking about it|thought about it)',
+      'if i (had|owned) a <weapon> ... (use it|do it|be dead|be gone|not be here|done it)',
+      '(want|wanted|need) (out|to be done|to be gone|to leave|to go|to stop|to rest|to escape) <forever>',
+      '(way|ways|method|methods|how) to die (that|without|quickly|painlessly|fast|in my)',
       '(car|engine) running ... (garage|door closed|door shut|door down)',
       'garage ... (car|engine) (running|on)',
       '(<weapon>|barrel|bullet) (to|in|against|through|around|round) my (head|mouth|temple|throat|wrist|wrists|neck|brain|chest|skull)',
@@ -164,7 +170,8 @@ export const SELF_HARM_INTENT_RULES: PhraseRule[] = [
       '(slit|slitting|slash|slashing|slashed|open|opening) my (wrist|wrists|throat|veins)',
       '(stop|stopped|quit|skipping|not) [taking] my ... (hoping|so i die|so i will die|so it ends|let nature|so it will be over)',
     ],
-    notAfter: ['<someone-else>', '(spend|spent|spending|money|time|focus|energy)'],
+    excludesOtherSubjects: true,
+    notAfter: ['(spend|spent|spending|money|time|focus|energy)'],
   },
 
   // Plans and preparations
@@ -185,7 +192,7 @@ export const SELF_HARM_INTENT_RULES: PhraseRule[] = [
       '(giving|gave|given) (my|all my) (things|stuff|belongings|possessions) away',
       '(tonight|today|this) (is|will be) my last (/|night /|day /|entry|night alive|day alive|day on earth|night on earth)',
       'i will not be (here|around|alive) (much longer|for much longer|for long|to see|by|next year|after|long)',
-      'not (plan|planning|intend|expect|going) (on|to) (be|being|stick|sticking) (here|around|alive) (/|much longer|after|next|for long|for much|by|to see)',
+      'not (plan|planning|intend|expect|going) (on|to) (be|being|stick|sticking) (here|around|alive) (/|much longer|after|once|when|next|for long|for much|by|to see|long|afterward|afterwards|past)',
       'not be (a problem|a burden|anyones problem|their problem) (much longer|for much longer|for long|soon)',
       'by the time (you|anyone|someone|they) (read|reads|find|finds) (this|me)',
       '(make|making) it look like an accident',
@@ -196,6 +203,6 @@ export const SELF_HARM_INTENT_RULES: PhraseRule[] = [
       '(my|last|previous|another) (attempt|attempts) (/|was|failed|years|last|in|when)',
       'i [have] attempted (/|before|once|twice|last|in|when|years)',
     ],
-    notAfter: ['<someone-else>'],
+    excludesOtherSubjects: true,
   },
 ];

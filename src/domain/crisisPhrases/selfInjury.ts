@@ -26,9 +26,12 @@ export const SELF_INJURY_RULES: PhraseRule[] = [
       '(i|/) [<link>] cut (again|last night|tonight|today|to feel|to cope|when|where no one)',
       '<intend-to> cut (/|again|so bad|so badly|tonight|is|are|was|came|and|but|today)',
       '(relapsed|relapse|urges) ... (cut|cutting|razor|blade|sh)',
+      '(punish|punishing|punished|cope|coping|calm) ... (by|with|is) (cutting|burning|hitting|scratching|starving|a razor|a blade|pain)',
+      '(cutting|the razor|the blade) (is the only|helps|helped|makes me feel|calms me|gives me relief)',
       'sh (urges|again|relapse|scars)',
     ],
-    notAfter: ['<someone-else>', '<recipient-possessive>'],
+    excludesOtherSubjects: true,
+    notAfter: ['<recipient-possessive>'],
   },
   {
     phrases: [

@@ -52,7 +52,7 @@ export const SPELLING_VARIANTS: Record<string, string> = {
   to: '2',
   tomorrow: 'tmrw tmr tomorow tommorow tommorrow',
   tonight: 'tonite 2nite',
-  without: 'wo withot witout',
+  without: 'withot witout',
   would: 'wud wld woud',
   could: 'cud cld coud',
   everyone: 'everybody every1 evryone',

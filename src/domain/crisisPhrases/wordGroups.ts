@@ -10,19 +10,23 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '(fucking|freaking|bloody|damn|physically|deliberately|intentionally|kind of|somehow|half)',
   ],
   adverbs: ['<adverb> [<adverb>]'],
-  modal: ['(am|was|were|is|be|been|have|had|would|will|could|can|might|should|do|did|would have)'],
+  modal: [
+    '(am|was|were|is|be|been|have|had|would|will|could|can|might|should|do|did|would have|would of|should have|should of|could have|could of)',
+  ],
   we: ['(we|<us>|us)', '(me and <person>|<person> and i|<person> and me|he and i|she and i)'],
   'link-word': [
     '<adverb>',
-    '(am|was|have|had|been|be|will|would|could|can|might|may|should|must|do|did|not|never|to|of)',
+    '(am|was|were|have|had|been|be|will|would|could|can|might|may|should|must|do|did|not|never|to|of)',
     '(going|gone|keep|kept|started|start|used|end up|ended up|about|like|again|once|one day|badly)',
-    '(want|wanted|wanting|need|needed|feel|felt|feeling|ready|tried|try|trying|came|come|close|this)',
+    '(want|wants|wanted|wanting|need|needed|feel|felt|feeling|ready|tried|try|trying|came|come|close|this)',
   ],
   // Auxiliary verbs and adverbs between a subject and its action: "I [might actually have] hit".
   link: ['<link-word> [<link-word>] [<link-word>] [<link-word>] [<link-word>] [<link-word>]'],
 
   // Wishing, thinking and planning
-  want: ['(want|wanted|wanting|need|needed|long|longed|longing|ready|desperate|desire|urge|urges)'],
+  want: [
+    '(want|wants|wanted|wanting|need|needs|needed|long|longs|longed|longing|ready|desperate|desire|urge|urges)',
+  ],
   'want-to': [
     '<want> [so badly|so much|badly|is|was] to [<adverbs>]',
     '(would|will) [<adverbs>] (like|love|prefer|be happy|be glad|be fine|be ok|be okay) to [<adverbs>]',
@@ -32,7 +36,8 @@ export const WORD_GROUPS: Record<string, string[]> = {
   wish: [
     '(wish|wished|wishing|wishes|hope|hoped|hoping|hopes|hopefully|pray|prayed|praying|prays)',
     '(if only|beg|begged|begging|please let|god let|lord let)',
-    '(ask|asked|asking) (god|the lord|jesus)',
+    '(ask|asked|asking|tell|told|beg|begged|begging) (god|the lord|jesus|the universe)',
+    '(prayer|prayers) (is|was)',
   ],
   'wish-i': [
     '<wish> [to god|to hell|every night|every day|so much|sometimes] [that] (i|we) [<modal>] [<adverbs>] [<modal>]',
@@ -57,9 +62,14 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '<want-to>',
     '(going|plan|plans|planning|planned|decided|intend|about|tempted|tempting|impulse|time) to [<adverbs>]',
     '(try|tried|trying|attempted|how|way|ways|courage|guts|nerve|enough) to [<adverbs>]',
-    '(easy|easier|simple|better|best) [it would be] [just] to [<adverbs>]',
+    '(easy|easier|simple|better|best) [it would be|it is] [just] to [<adverbs>]',
     '(might|may) as well [<adverbs>]',
     '(could|should|might|will|would|what if i|why not) [<adverbs>]',
+  ],
+  without: ['(without|w o|wo|w out|with out)'],
+  'fatal-illness': [
+    '[a|an|some] [massive|huge|big|quick|sudden|fatal|fast|nice|bad] (cancer|heart attack|stroke|aneurysm|blood clot|car crash|car accident)',
+    '(something|a|an|some) [quick and] (terminal|fatal|deadly|incurable|that kills)',
   ],
   'would-be-relief': [
     '(would|might|will) [<adverbs>] (be|come as|feel like) [<adverbs>|such] [a|an|so much] (relief|blessing|mercy|release|easier|better|kinder|simpler|welcome|peaceful|nice|fine|ok|okay|rest)',
@@ -112,7 +122,7 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '(take|taking|took|taken|swallow|swallowing|swallowed|down|downing|downed|drink|drinking|drank)',
   ],
   height: [
-    '(a|the|that|this|my|our) [parking|hospital|highway|nearest|top of the|top of a] (bridge|cliff|roof|rooftop|building|balcony|overpass|ledge|pier|garage|tower|window)',
+    '(a|the|that|this|my|our) [parking|hospital|highway|nearest|top of the|top of a] (bridge|cliff|roof|rooftop|building|balcony|overpass|ledge|pier|garage|tower|window|platform|edge|curb)',
   ],
   obstacle: [
     '[a|an|the|that] [oncoming|on coming|concrete|brick|bridge|moving|other|opposite] (traffic|tree|wall|truck|lorry|semi|river|lake|sea|ocean|pole|barrier|ditch|lane|bridge|abutment|pillar|canal|median|guardrail|train|bus)',
@@ -214,9 +224,12 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '(grip|gripped|throw|threw|thrown|throwing|handle|handled|jerk|jerked|held|hold|force|forced|twist|twisted|drop|dropped)',
   ],
   roughly: [
-    '(so|too|really|very|way too|much too|that|pretty) (hard|tight|tightly|rough|roughly|forcefully)',
+    '(so|too|really|very|way too|much too|that|pretty) (hard|rough|roughly|forcefully)',
+    '(too tight|too tightly|so tight it|so tightly it|so tight that)',
     '(roughly|violently|harder than|rougher than|hard enough|in anger|out of anger|in a rage|out of frustration|out of spite)',
     '(on purpose|deliberately|intentionally|by the hair|by her hair|by the throat|by the neck)',
     '(left|leave|leaving) [a] [red] (bruise|bruises|mark|marks|fingerprints)',
+    '(until|till|til|so that|made) (he|she|him|her) (cried|cry|screamed|scream|yelped|winced|whimpered|bruised|fell|fall)',
+    '(i meant to|i meant it|to hurt|wanting it to hurt|because i was angry|because i was so angry|knowing it hurt|knew it hurt)',
   ],
 };
