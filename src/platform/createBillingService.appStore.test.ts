@@ -1,5 +1,6 @@
 import {
   buildAppStoreProduct,
+  buildNativeError,
   buildStorePurchase,
   MONTHLY_ID,
   nativeIap,
@@ -132,4 +133,13 @@ test('resolves a restore whose sign-in prompt is cancelled', async () => {
   nativeIap.syncIOS.mockRejectedValue(Object.assign(new Error(), { code: 'user-cancelled' }));
 
   await expect(billing.restorePurchases()).resolves.toBeUndefined();
+});
+
+test('keeps its connection after a failed query', async () => {
+  nativeIap.fetchProducts.mockRejectedValueOnce(buildNativeError('query-product'));
+  await billing.fetchProducts().catch(() => undefined);
+
+  await billing.fetchProducts();
+
+  expect(nativeIap.initConnection).toHaveBeenCalledTimes(1);
 });

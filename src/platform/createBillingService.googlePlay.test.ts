@@ -1,4 +1,5 @@
 import {
+  buildNativeError,
   buildStorePurchase,
   MONTHLY_ID,
   nativeIap,
@@ -143,4 +144,13 @@ test('opens subscription management while the store is unreachable', async () =>
   await billing.openSubscriptionManagement();
 
   expect(nativeIap.deepLinkToSubscriptionsAndroid).toHaveBeenCalledTimes(1);
+});
+
+test('reconnects after a failed query', async () => {
+  nativeIap.fetchProducts.mockRejectedValueOnce(buildNativeError('query-product'));
+  await billing.fetchProducts().catch(() => undefined);
+
+  await billing.fetchProducts();
+
+  expect(nativeIap.initConnection).toHaveBeenCalledTimes(2);
 });

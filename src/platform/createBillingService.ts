@@ -17,13 +17,17 @@ export function createBillingService(productIds: string[]): BillingService {
   let connection: Promise<void> | null = null;
 
   async function runConnected<Result>(operation: () => Promise<Result>): Promise<Result> {
+    connection ??= connectToStore().catch((error: unknown) => {
+      connection = null;
+      throw error;
+    });
+    await connection;
+
     try {
-      connection ??= connectToStore();
-      await connection;
       return await operation();
     } catch (error) {
       // Google Play drops the connection without an event, so any failure causes a reconnect.
-      connection = null;
+      if (Platform.OS === 'android') connection = null;
       throw error;
     }
   }
