@@ -5,6 +5,7 @@ import { createAppLockService } from './createAppLockService';
 import { createClock } from './createClock';
 import { createDatabaseFile } from './createDatabaseFile';
 import { createFileService } from './createFileService';
+import { createInputService } from './createInputService';
 import { createLifecycleService } from './createLifecycleService';
 import { createLocaleService } from './createLocaleService';
 import { createNotificationService } from './createNotificationService';
@@ -20,6 +21,7 @@ export function createDeviceServices(databaseFileName: string): Omit<Services, '
     clock: createClock(),
     databaseFile: createDatabaseFile(databaseFileName),
     files: createFileService(),
+    input: createInputService(),
     lifecycle: createLifecycleService(),
     locale: createLocaleService(),
     notifications: createNotificationService(),
