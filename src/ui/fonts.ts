@@ -1,0 +1,5 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
+
+export const FONT_ASSETS = { Figtree_400Regular, Figtree_600SemiBold, Fraunces_500Medium };
