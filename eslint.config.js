@@ -85,6 +85,16 @@ module.exports = defineConfig([
     rules: { 'import/no-unresolved': 'error' },
   },
   {
+    // Declaration merging needs an interface that only extends another type.
+    files: ['src/navigation/RootStack.tsx'],
+    rules: {
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.{ts,tsx}', 'index.ts'],
     ignores: TEST_FILES,
     rules: {

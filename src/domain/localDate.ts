@@ -1,5 +1,6 @@
-import type { DateTime } from 'luxon';
+import { DateTime } from 'luxon';
 import * as v from 'valibot';
+import type { Timestamp } from './timestamp';
 
 /** A calendar date as `YYYY-MM-DD`, without a time zone. String order is chronological order. */
 export type LocalDate = string;
@@ -27,6 +28,10 @@ export const localDateSchema = v.pipe(
 /** The calendar date of `dateTime` in its own time zone. */
 export function toLocalDate(dateTime: DateTime<true>): LocalDate {
   return dateTime.toISODate();
+}
+
+export function convertTimestampToLocalDate(timestamp: Timestamp, timeZone: string): LocalDate {
+  return DateTime.fromISO(timestamp, { zone: timeZone }).toISODate() ?? timestamp.slice(0, 10);
 }
 
 export function addDays(localDate: LocalDate, dayCount: number): LocalDate {

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { REST_PERMISSION_HEADLINE, REST_REASON_TEXT } from '@/content/rest';
+import type { RestPermission } from '@/domain/restPermission';
+import { answerRestPermission } from '@/state/restPermissions';
+import { useAction } from '@/state/useAction';
+import { Button } from '@/ui/Button';
+import { PALETTES } from '@/ui/colors';
+import { RestScene } from '@/ui/illustrations/RestScene';
+import { Caption, Text } from '@/ui/Text';
+import { NightTheme, useTheme } from '@/ui/theme';
+import { RADIUS, SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+import { SaveError } from './SaveError';
+
+/** A pending rest permission. Its message opens the Rest screen. */
+export function RestCard({ permission }: { permission: RestPermission }): ReactNode {
+  const navigation = useNavigation();
+  const { isLargeText } = useTheme();
+  const answer = useAction(answerRestPermission);
+  const { localDate, triggerReason } = permission;
+
+  return (
+    <NightTheme>
+      <View style={styles.card}>
+        <Touchable
+          label={`${REST_PERMISSION_HEADLINE} ${REST_REASON_TEXT[triggerReason]}`}
+          accessibilityHint="Opens ideas for resting"
+          onPress={() => navigation.navigate('Rest')}
+        >
+          {!isLargeText && <RestScene />}
+          <View style={[styles.message, { marginTop: isLargeText ? SPACING.lg : -SPACING.xl }]}>
+            <Text variant="heading">{REST_PERMISSION_HEADLINE}</Text>
+            <Caption>{REST_REASON_TEXT[triggerReason]}</Caption>
+          </View>
+        </Touchable>
+        <View style={styles.footer}>
+          <SaveError isVisible={answer.isError} />
+          <View style={[styles.buttons, !isLargeText && styles.buttonRow]}>
+            <View style={!isLargeText && styles.rowButton}>
+              <Button
+                label="I'll rest"
+                onPress={() => answer.mutate({ localDate, response: 'accepted' })}
+              />
+            </View>
+            <View style={!isLargeText && styles.rowButton}>
+              <Button
+                variant="secondary"
+                label="Not today"
+                onPress={() => answer.mutate({ localDate, response: 'dismissed' })}
+              />
+            </View>
+          </View>
+        </View>
+      </View>
+    </NightTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    backgroundColor: PALETTES.night.background,
+  },
+  message: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.sm, padding: SPACING.lg },
+  buttons: { gap: SPACING.sm },
+  buttonRow: { flexDirection: 'row' },
+  rowButton: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { AnswerList } from '@/components/AnswerList';
+import { FocusedHeading } from '@/components/FocusedHeading';
+import { NextStepRows } from '@/components/NextStepRows';
+import { RestCard } from '@/components/RestCard';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { StrainBandBadge } from '@/components/StrainBandBadge';
+import { describeBaselineComparison, RESULT_HEADLINES } from '@/content/checkInResult';
+import { compareWithBaseline, getBaselineRange } from '@/domain/baseline';
+import type { LocalDate } from '@/domain/localDate';
+import { useCheckIn, useCheckInsInRange } from '@/state/checkIns/checkInQueries';
+import { useDateFormat } from '@/state/dateFormat';
+import { useCurrentRestPermission } from '@/state/restPermissions';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Caption, Text } from '@/ui/Text';
+import { StrainGauge } from './StrainGauge';
+
+type CheckInResultScreenProps = StaticScreenProps<{
+  localDate: LocalDate;
+  /** True when the form was opened on another date than the one on which it was saved. */
+  hasDateChanged: boolean;
+}>;
+
+export function CheckInResultScreen({ route }: CheckInResultScreenProps): ReactNode {
+  const { localDate, hasDateChanged } = route.params;
+  const navigation = useNavigation();
+  const { formatDate } = useDateFormat();
+  const checkIn = useCheckIn(localDate);
+  const baselineCheckIns = useCheckInsInRange(getBaselineRange(localDate));
+  const restPermission = useCurrentRestPermission();
+  const header = <ScreenHeader exit="close" title={formatDate(localDate, 'weekdayMonthDay')} />;
+
+  if (!checkIn || !baselineCheckIns || restPermission === undefined)
+    return <Screen header={header} />;
+
+  return (
+    <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
+      {hasDateChanged && (
+        <Notice
+          kind="info"
+          message="The date changed while this was open, so it is saved as today's check-in."
+        />
+      )}
+      <Column gap="xs">
+        <FocusedHeading align="center">{RESULT_HEADLINES[checkIn.band]}</FocusedHeading>
+        <Caption align="center">
+          {describeBaselineComparison(compareWithBaseline(checkIn, baselineCheckIns))}
+        </Caption>
+      </Column>
+      <Column align="center" gap="sm">
+        <StrainGauge strain={checkIn.strain} band={checkIn.band} />
+        <StrainBandBadge band={checkIn.band} />
+      </Column>
+      {restPermission?.response === 'pending' && <RestCard permission={restPermission} />}
+      <Card>
+        <AnswerList answers={checkIn} />
+      </Card>
+      <NextStepRows checkIn={checkIn} restPermission={restPermission} />
+      {checkIn.sittingNote !== null && (
+        <Card gap="xs">
+          <Text variant="label" color="textSecondary">
+            What you wrote
+          </Text>
+          <Text>{checkIn.sittingNote}</Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}

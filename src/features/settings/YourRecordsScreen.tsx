@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function YourRecordsScreen(): ReactNode {
+  return null;
+}
