@@ -8,6 +8,10 @@ export interface TestDatabaseFile extends DatabaseFile {
   archivedFiles: Uint8Array[];
   /** The file's current bytes. Resets the pragmas of an open connection. */
   readBytes(): Uint8Array;
+  /** Reads through the open connection, outside the app's queue. */
+  selectRows(sql: string): Record<string, SqlValue>[];
+  /** Closes the open connection, after which its statements reject. */
+  closeFile(): void;
 }
 
 /** A database file in memory, on real SQLite compiled to WebAssembly. It outlives its connections. */
@@ -27,6 +31,8 @@ export function createTestDatabaseFile(
   const file: TestDatabaseFile = {
     archivedFiles: [],
     readBytes: () => openSqlite?.export() ?? closedBytes,
+    selectRows: (sql) => readRows(openSqlite, sql),
+    closeFile,
     async openConnection() {
       const { Database } = await sqlJsPromise;
       closeFile();
@@ -55,16 +61,23 @@ function createConnection(sqlite: SqlJsDatabase, onClose: () => void): SqlConnec
     async runStatement(sql, parameters = []) {
       sqlite.run(sql, parameters);
     },
-    async selectRows<Row>(sql: string, parameters: SqlValue[] = []) {
-      const statement = sqlite.prepare(sql, parameters);
-      try {
-        const rows: Row[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
-        return rows;
-      } finally {
-        statement.free();
-      }
-    },
+    selectRows: async (sql, parameters) => readRows(sqlite, sql, parameters),
     close: async () => onClose(),
   };
+}
+
+function readRows<Row>(
+  sqlite: SqlJsDatabase | null,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Row[] {
+  if (!sqlite) throw new Error('The database file has no open connection');
+  const statement = sqlite.prepare(sql, parameters);
+  try {
+    const rows: Row[] = [];
+    while (statement.step()) rows.push(statement.getAsObject() as Row);
+    return rows;
+  } finally {
+    statement.free();
+  }
 }

@@ -1,0 +1,3 @@
+import type { Scenario } from './seed';
+
+export const SETTINGS_SCENARIOS: Record<string, Scenario> = {};

@@ -1,0 +1,3 @@
+import type { Scenario } from './seed';
+
+export const SUBSCRIPTION_SCENARIOS: Record<string, Scenario> = {};

@@ -1,0 +1,3 @@
+import type { Scenario } from './seed';
+
+export const THOUGHT_RECORD_SCENARIOS: Record<string, Scenario> = {};
