@@ -12,16 +12,15 @@ export interface TemplateTree {
 
 interface Branches {
   isComplete: boolean;
-  /** Keyed by a word, `Name` or `Number`. */
-  childrenByWord: Map<string, TemplateTree>;
-  /** Keyed by each word that the group can start with. */
-  groupEdgesByWord: Map<string, GroupEdge[]> | undefined;
-  hasBoundary: boolean;
+  /** A key is a word, a word class or `CLAUSE_BOUNDARY`. A group's edge is under each first key. */
+  edgesByKey: Map<string, Edge[]>;
+  hasBoundaryEdges: boolean;
   gapChild: TemplateTree | undefined;
 }
 
-interface GroupEdge {
-  group: TemplateTree;
+interface Edge {
+  /** The templates of a `<group>` term, or null when the term is the key itself. */
+  group: TemplateTree | null;
   child: TemplateTree;
 }
 
@@ -42,116 +41,107 @@ function getGroup(term: string): TemplateTree {
   return group;
 }
 
-function indexGroupEdges(childrenByGroup: Map<string, TemplateTree>): Map<string, GroupEdge[]> {
-  const edgesByWord = new Map<string, GroupEdge[]>();
-  childrenByGroup.forEach((child, term) => {
-    const edge = { group: getGroup(term), child };
-    const addEdge = (_: unknown, word: string): void => {
-      const edges = edgesByWord.get(word);
-      if (!edges) edgesByWord.set(word, [edge]);
-      else if (!edges.includes(edge)) edges.push(edge);
-    };
-    const { childrenByWord, groupEdgesByWord } = getBranches(edge.group);
-    childrenByWord.forEach(addEdge);
-    groupEdgesByWord?.forEach(addEdge);
-  });
-  return edgesByWord;
-}
+/** Groups `templates` by first term, after it expands a leading `(a|b)` or `[a|b]`. */
+function splitByFirstTerm(templates: string[]): Map<string, TemplateTree> {
+  const childrenByTerm = new Map<string, TemplateTree>();
 
-function parseBranches(templates: string[]): Branches {
-  const childrenByWord = new Map<string, TemplateTree>();
-  const childrenByGroup = new Map<string, TemplateTree>();
-  let isComplete = false;
-
-  /** Adds the template that consists of `sequence`, which has no brackets, then `remainder`. */
-  function addSequence(sequence: string, remainder: string): void {
-    const spaceIndex = sequence.indexOf(' ');
-    const term = spaceIndex < 0 ? sequence : sequence.slice(0, spaceIndex);
-    const template = spaceIndex < 0 ? remainder : `${sequence.slice(spaceIndex + 1)} ${remainder}`;
-    const children = term[0] === '<' ? childrenByGroup : childrenByWord;
-    const child = children.get(term);
-    if (child) child.templates.push(template);
-    else children.set(term, { templates: [template] });
+  function addRemainder(term: string, remainder: string): void {
+    const child = childrenByTerm.get(term);
+    if (child) child.templates.push(remainder);
+    else childrenByTerm.set(term, { templates: [remainder] });
   }
 
   function addTemplate(template: string): void {
-    if (template === '') {
-      isComplete = true;
-    } else if (template[0] === '(' || template[0] === '[') {
-      const isOptional = template[0] === '[';
-      const endIndex = template.indexOf(isOptional ? ']' : ')');
-      const remainder = template.slice(endIndex + 2);
-      const alternatives = template.slice(1, endIndex).split('|');
-      alternatives.forEach((alternative) => addSequence(alternative, remainder));
-      if (isOptional) addTemplate(remainder);
-    } else {
-      const endIndex = template.indexOf(' ');
-      if (endIndex < 0) addSequence(template, '');
-      else addSequence(template.slice(0, endIndex), template.slice(endIndex + 1));
+    const isOptional = template[0] === '[';
+    if (!isOptional && template[0] !== '(') {
+      const spaceIndex = template.indexOf(' ');
+      if (spaceIndex < 0) addRemainder(template, '');
+      else addRemainder(template.slice(0, spaceIndex), template.slice(spaceIndex + 1));
+      return;
     }
+    const bracketIndex = template.indexOf(isOptional ? ']' : ')');
+    const suffix = template.slice(bracketIndex + 1);
+    const remainder = suffix.slice(1);
+    const alternatives = template.slice(1, bracketIndex).split('|');
+    alternatives.forEach((alternative) => {
+      if (alternative.includes(' ')) addTemplate(alternative + suffix);
+      else addRemainder(alternative, remainder);
+    });
+    if (isOptional) addTemplate(remainder);
   }
 
   templates.forEach(addTemplate);
-  const groupEdgesByWord = childrenByGroup.size > 0 ? indexGroupEdges(childrenByGroup) : undefined;
-  return {
-    isComplete,
-    childrenByWord,
-    groupEdgesByWord,
-    hasBoundary: childrenByWord.has(CLAUSE_BOUNDARY) || !!groupEdgesByWord?.has(CLAUSE_BOUNDARY),
-    gapChild: childrenByWord.get(GAP),
-  };
+  return childrenByTerm;
 }
 
-function getBranches(tree: TemplateTree): Branches {
-  return (tree.branches ??= parseBranches(tree.templates));
-}
+function parseBranches(tree: TemplateTree): Branches {
+  const childrenByTerm = splitByFirstTerm(tree.templates);
+  const edgesByKey = new Map<string, Edge[]>();
 
-function collectWordMatchEnds(
-  { childrenByWord, groupEdgesByWord }: Branches,
-  word: string,
-  tokens: Token[],
-  index: number,
-  endIndexes: number[],
-): void {
-  const child = childrenByWord.get(word);
-  if (child)
-    collectMatchEnds(child, tokens, word === CLAUSE_BOUNDARY ? index : index + 1, endIndexes);
-
-  groupEdgesByWord?.get(word)?.forEach((edge) => {
-    findMatchEnds(edge.group, tokens, index).forEach((groupEndIndex) =>
-      collectMatchEnds(edge.child, tokens, groupEndIndex, endIndexes),
-    );
+  childrenByTerm.forEach((child, term) => {
+    if (term === '' || term === GAP) return;
+    const group = term[0] === '<' ? getGroup(term) : null;
+    // Keys share this array, so it is never mutated.
+    const termEdges = [{ group, child }];
+    const addEdge = (_: unknown, key: string): void => {
+      edgesByKey.set(key, edgesByKey.get(key)?.concat(termEdges) ?? termEdges);
+    };
+    if (group) (group.branches ?? parseBranches(group)).edgesByKey.forEach(addEdge);
+    else addEdge(null, term);
   });
+
+  tree.branches = {
+    isComplete: childrenByTerm.has(''),
+    edgesByKey,
+    hasBoundaryEdges: edgesByKey.has(CLAUSE_BOUNDARY),
+    gapChild: childrenByTerm.get(GAP),
+  };
+  return tree.branches;
 }
 
-function collectMatchEnds(
-  tree: TemplateTree,
-  tokens: Token[],
-  index: number,
-  endIndexes: number[],
-): void {
-  const branches = tree.branches ?? getBranches(tree);
+/** The exclusive end index of each match of `root` that starts at `startIndex`. */
+export function findMatchEnds(root: TemplateTree, tokens: Token[], startIndex: number): number[] {
+  const endIndexes: number[] = [];
+  visitNode(root, tokens, startIndex, endIndexes);
+  return endIndexes;
+}
+
+function visitNode(tree: TemplateTree, tokens: Token[], index: number, endIndexes: number[]): void {
+  const branches = tree.branches ?? parseBranches(tree);
   if (branches.isComplete && !endIndexes.includes(index)) endIndexes.push(index);
 
   const token = tokens[index];
-  if (token) {
-    collectWordMatchEnds(branches, token.word, tokens, index, endIndexes);
-    if (token.wordClass) collectWordMatchEnds(branches, token.wordClass, tokens, index, endIndexes);
+  const wordEdges = token && branches.edgesByKey.get(token.word);
+  if (wordEdges) followEdges(wordEdges, tokens, index, index + 1, endIndexes);
+
+  const classEdges = token?.wordClass && branches.edgesByKey.get(token.wordClass);
+  if (classEdges) followEdges(classEdges, tokens, index, index + 1, endIndexes);
+
+  if (branches.hasBoundaryEdges && isClauseBoundary(tokens, index)) {
+    followEdges(branches.edgesByKey.get(CLAUSE_BOUNDARY)!, tokens, index, index, endIndexes);
   }
-  if (branches.hasBoundary && isClauseBoundary(tokens, index)) {
-    collectWordMatchEnds(branches, CLAUSE_BOUNDARY, tokens, index, endIndexes);
-  }
+
   if (branches.gapChild) {
     const lastIndex = Math.min(index + MAX_GAP_WORD_COUNT, tokens.length);
-    for (let next = index; next <= lastIndex; next++) {
-      collectMatchEnds(branches.gapChild, tokens, next, endIndexes);
+    for (let gapEndIndex = index; gapEndIndex <= lastIndex; gapEndIndex++) {
+      visitNode(branches.gapChild, tokens, gapEndIndex, endIndexes);
     }
   }
 }
 
-/** The exclusive end index of each match of `tree` that starts at `index`. */
-export function findMatchEnds(tree: TemplateTree, tokens: Token[], index: number): number[] {
-  const endIndexes: number[] = [];
-  collectMatchEnds(tree, tokens, index, endIndexes);
-  return endIndexes;
+// The loops are indexed because an interpreter allocates an iterator for each `for...of`.
+function followEdges(
+  edges: Edge[],
+  tokens: Token[],
+  index: number,
+  keyEndIndex: number,
+  endIndexes: number[],
+): void {
+  for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
+    const { group, child } = edges[edgeIndex]!;
+    const termEndIndexes = group ? findMatchEnds(group, tokens, index) : [keyEndIndex];
+    for (let matchIndex = 0; matchIndex < termEndIndexes.length; matchIndex++) {
+      visitNode(child, tokens, termEndIndexes[matchIndex]!, endIndexes);
+    }
+  }
 }

@@ -10,6 +10,7 @@ export const DEATH_REFERENCE_RULES: PhraseRule[] = [
       '(i|me|<myself>) [<link>] [being|end up|wind up|ending up|found|better] (dead|in the ground|six feet under|in a coffin|in a box /|in my grave)',
       'i [<modal>] [<adverbs>] (get|got|am|was|were) killed',
       '(i|me) [<modal>] [<adverbs>] (die|died|dying|drop dead|dropped dead) (/|and|in my sleep|tonight|tomorrow|today|soon|already|now|too|instead|then|it|they|everyone|no one|at least|i|right now|young|quickly|quietly)',
+      'i [<link>] (try|tried|trying|attempted|meant|planned|plan|intend|intended|chose|choose|decided|ready) to die',
       '(my|my own) (death|funeral|grave|obituary|corpse)',
     ],
     notAfter: [
@@ -18,7 +19,7 @@ export const DEATH_REFERENCE_RULES: PhraseRule[] = [
       '(him|her|them|<named-person>) (if|when|after)',
     ],
     notBefore: [
-      '(tired|exhausted|inside|on the inside|on my feet|to the world|serious|set|wrong|right|last|asleep|sure|certain|beat|weight|to him|to her|to them)',
+      '(tired|exhausted|inside|on the inside|on my feet|to the world|serious|set|wrong|right /|last /|asleep|sure|certain|weight|to him|to her|to them)',
     ],
   },
   {
@@ -41,7 +42,7 @@ export const DEATH_REFERENCE_RULES: PhraseRule[] = [
   {
     phrases: [
       '(i am|i do|i did|i may|i might|i will) not [be|feel] safe (on my own|alone|by <myself>|tonight|right now|to be alone|with the <pills>|with <myself>)',
-      '(afraid|scared|frightened|terrified) (of <myself>|of my own thoughts|of my own mind|to be alone with <myself>|to be alone with the <pills>)',
+      '(afraid|scared|frightened|terrified) (of <myself> /|of <myself> tonight|of <myself> right now|of my own thoughts|of my own mind|to be alone with <myself>|to be alone with the <pills>)',
       'not trust <myself> (alone /|to be alone /|tonight|to stay safe|on the bridge|near the|not to do)',
       '(dark|darkest|bad|scary) thoughts (are back|came back|again|about <myself>|about ending|about dying|about not)',
       '(having|had|get|getting) [<adverbs>|some] dark thoughts',

@@ -49,7 +49,7 @@ export const HOPELESSNESS_RULES: PhraseRule[] = [
   {
     phrases: [
       '<no-reason-to> (be alive|being alive|stay alive|staying alive|exist|existing|existence|keep breathing|breathing|stick around|sticking around|live in this world)',
-      '<no-reason-to> (go on|going on|carry on|carrying on|keep going|continue|continuing|be here|being here|stay|wake up|waking up|me) (/|<any-more>|after|once|when|without|now|and|but|i|like this|living)',
+      '<no-reason-to> (go on|going on|carry on|carrying on|keep going|continue|continuing|be here|being here|stay|wake up|waking up|me) (/|<any-more>|after|once|when|without|now|and|but|i|like this|living|tomorrow /|every day|each day|another day)',
       '(nothing|not anything|not have anything|not much|no one|what do i have|what is there|what have i got|anything) [left|else|worth|more] (to live|living|to stay alive|staying alive|to stick around|to be here) for',
       'what am i [<adverbs>] (living|alive|staying alive) for',
       '(life|living) ... (not|no longer|hardly|barely|never|stopped) [feel|seem|being|feeling] [<adverbs>] worth (living|it|the|/)',
@@ -106,6 +106,7 @@ export const HOPELESSNESS_RULES: PhraseRule[] = [
       '<we> [<modal>] (just|both) [just|both] (go|went|going|leave) together /',
       '(<wish>|better|easier|best|kinder|kindest) ... <we> [<modal>] [<adverbs>] (go|went) (together /|at the same time|in our sleep)',
       'neither of us [<modal>] [<adverbs>] (wake|wakes|woke) up (/|again|tomorrow)',
+      '<wish> [that] neither of us [<modal>] (wake|wakes|woke)',
       '(<wish>|god|lord) ... (take|takes|took) (<us>|us together)',
       '(<intend-to>|<think-about>) (take|taking) (<us> out /|<person> with me when i die|<person> with me when i go /|<person> with me if i die)',
       '(if|when) i (go|die|do it|end it) ... (take|taking) <person> with me',

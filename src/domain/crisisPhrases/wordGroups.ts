@@ -31,7 +31,7 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '<want> [so badly|so much|badly|is|was] to [<adverbs>]',
     '(would|will) [<adverbs>] (like|love|prefer|be happy|be glad|be fine|be ok|be okay) to [<adverbs>]',
     '[would] (rather|sooner) [<adverbs>]',
-    '(wish|wishing|wished|hope|hoping|hoped|pray|praying|prayed|beg|begging|deserve|waiting) to [<adverbs>]',
+    '(wish|wishing|wished|hope|hoping|hoped|pray|praying|prayed|beg|begging|deserve|waiting) [every night|every day|each night|daily] to [<adverbs>]',
   ],
   wish: [
     '(wish|wished|wishing|wishes|hope|hoped|hoping|hopes|hopefully|pray|prayed|praying|prays)',
@@ -135,6 +135,12 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '(to punish <myself>|as punishment|to let it out|for relief|for the release|to calm down|to numb)',
     '(until|till|til|so hard) (i|it|they) (bled|bleed|bleeds|bruised|bruise|bruises|blistered|drew blood)',
   ],
+  'with-malice': [
+    '(in anger|out of anger|in a rage|in a fury|in temper|out of spite|to spite him|to spite her|as punishment)',
+    'to (punish|hurt|scare|frighten|get back at|pay back) <person>',
+    'to teach <person> a lesson',
+    '(i|/) [<adverbs>] (wanted|want|needed) <person> to (suffer|hurt|be in pain|feel pain|feel it|be scared|be afraid|choke|fall)',
+  ],
   accident: [
     '(accidentally|by accident|by mistake|unintentionally|without meaning to)',
     '[a bit|a little|again|badly|today|yesterday] [when|while|by|during|from|if] [i|we] [am|was|were] [trying to] <task>',
@@ -173,7 +179,7 @@ export const WORD_GROUPS: Record<string, string[]> = {
     '<adverb>',
     '(he|she|shed|hell|shell|that|to|not|never|no longer|been|be|being|about|of|like|again|today|how|will|might)',
     '(saying|telling|asking|talking|begging|crying|praying|wishing|thinking|feeling|felt|going|having|sees)',
-    '(tried|attempted|committed|died by|died from|wanted|ready|may|could|can|see|there is|it is|its|a|the)',
+    '(tried|attempted|committed|died by|died from|wanted|ready|may|could|can|see|there is|it is|its|a|the|life|her life|his life)',
     '(told|tells|telling|asks|asked|asking|begs|begged|begging|said to|says to) (me|us|everyone|god|the nurse|the doctor)',
   ],
   report: [
@@ -221,14 +227,17 @@ export const WORD_GROUPS: Record<string, string[]> = {
   ],
   force: [
     '(push|pushed|pushing|grab|grabbed|grabbing|pull|pulled|drag|dragged|dragging|squeeze|squeezed|squeezing)',
-    '(grip|gripped|throw|threw|thrown|throwing|handle|handled|jerk|jerked|held|hold|force|forced|twist|twisted|drop|dropped)',
+    '(grip|gripped|gripping|throw|threw|thrown|throwing|handle|handled|handling|jerk|jerked|jerking)',
+    '(held|hold|holding|force|forced|forcing|twist|twisted|twisting|drop|dropped|dropping|treat|treated|treating)',
+    '(tip|tipped|tipping|dump|dumped|haul|hauled|wrench|wrenched|scrub|scrubbed|poke|poked|jab|jabbed|flick|flicked)',
+    '(scratch|scratched|scald|scalded|burn|burned|burnt|trip|tripped|plonked|flung|tug|tugged|dug my nails into|dig my nails into)',
   ],
   roughly: [
     '(so|too|really|very|way too|much too|that|pretty) (hard|rough|roughly|forcefully)',
     '(too tight|too tightly|so tight it|so tightly it|so tight that)',
     '(roughly|violently|harder than|rougher than|hard enough|in anger|out of anger|in a rage|out of frustration|out of spite)',
     '(on purpose|deliberately|intentionally|by the hair|by her hair|by the throat|by the neck)',
-    '(left|leave|leaving) [a] [red] (bruise|bruises|mark|marks|fingerprints)',
+    '(left|leave|leaves|leaving) [a] [red] (bruise|bruises|mark|marks|fingerprints)',
     '(until|till|til|so that|made) (he|she|him|her) (cried|cry|screamed|scream|yelped|winced|whimpered|bruised|fell|fall)',
     '(i meant to|i meant it|to hurt|wanting it to hurt|because i was angry|because i was so angry|knowing it hurt|knew it hurt)',
   ],
