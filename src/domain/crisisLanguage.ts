@@ -3,7 +3,7 @@ import { isClauseBoundary, tokenizeText, type Token } from './crisisLanguageToke
 import type { PhraseRule } from './crisisPhrases/PhraseRule';
 import { PHRASE_RULES } from './crisisPhrases/phraseRules';
 
-export type CrisisKind = 'self_harm' | 'recipient_harm';
+type CrisisKind = 'self_harm' | 'recipient_harm';
 
 interface RuleTrees {
   phrases: TemplateTree;
