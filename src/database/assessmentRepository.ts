@@ -1,4 +1,5 @@
 import type { Assessment, CompletedAssessment } from '@/domain/assessment';
+import type { DateRange } from '@/domain/localDate';
 import type { SqlExecutor } from '@/services/Database';
 import { upsertRows, type Table } from './table';
 
@@ -42,6 +43,19 @@ const DRAFT_RESULT_COLUMNS = {
 /** The table's CHECK constraints guarantee that a row matches the variant named by its `status`. */
 export function parseAssessmentRow<Variant extends Assessment>(row: AssessmentRow): Variant {
   return { ...row, answers: JSON.parse(row.answers) } as Variant;
+}
+
+/** Oldest first. */
+export async function selectCompletedAssessmentsInRange(
+  executor: SqlExecutor,
+  { startDate, endDate }: DateRange,
+): Promise<CompletedAssessment[]> {
+  const rows = await executor.selectRows<AssessmentRow>(
+    `SELECT * FROM assessments WHERE completedLocalDate BETWEEN ? AND ?
+     ORDER BY completedLocalDate, completedAt, id`,
+    [startDate, endDate],
+  );
+  return rows.map(parseAssessmentRow<CompletedAssessment>);
 }
 
 export function upsertAssessments(executor: SqlExecutor, assessments: Assessment[]): Promise<void> {
