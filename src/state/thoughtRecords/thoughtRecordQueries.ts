@@ -1,0 +1,35 @@
+import {
+  selectBalancedThoughts,
+  selectGuiltTypeCounts,
+  selectThoughtRecordCounts,
+  type BalancedThought,
+  type ThoughtRecordCounts,
+} from '@/database/thoughtRecordRepository';
+import type { DateRange } from '@/domain/localDate';
+import type { GuiltType } from '@/domain/thoughtRecord';
+import { toTimestampRange } from '@/domain/timestampRange';
+import { useDatabaseQuery, type DatabaseQuery } from '../queries';
+
+const RECENT_BALANCED_THOUGHT_COUNT = 3;
+
+/** Counts the completed records whose creation date in `timeZone` lies in `range`. */
+export function createGuiltTypeCountQuery(
+  range: DateRange,
+  timeZone: string,
+): DatabaseQuery<Partial<Record<GuiltType, number>>> {
+  return {
+    key: ['thoughtRecords', 'guiltTypeCounts', range, timeZone],
+    read: (executor) => selectGuiltTypeCounts(executor, toTimestampRange(range, timeZone)),
+  };
+}
+
+export function useThoughtRecordCounts(): ThoughtRecordCounts | undefined {
+  return useDatabaseQuery({ key: ['thoughtRecords', 'counts'], read: selectThoughtRecordCounts });
+}
+
+export function useRecentBalancedThoughts(): BalancedThought[] | undefined {
+  return useDatabaseQuery({
+    key: ['thoughtRecords', 'balancedThoughts'],
+    read: (executor) => selectBalancedThoughts(executor, RECENT_BALANCED_THOUGHT_COUNT),
+  });
+}
