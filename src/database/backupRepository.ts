@@ -1,5 +1,5 @@
 import { KEY_FIELDS, LIST_NAMES, type ListName, type UserData } from '@/domain/backup';
-import { countRecordChanges, type MergePlan } from '@/domain/backupMerge';
+import { countRecordChanges, type ListChanges, type MergePlan } from '@/domain/backupMerge';
 import type { CheckIn } from '@/domain/checkIn';
 import type { RestPermission } from '@/domain/restPermission';
 import type { Database, SqlExecutor } from '@/services/Database';
@@ -20,12 +20,11 @@ const PAGE_SIZE = 400;
 /** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-export type RecordCounts = Record<ListName, number>;
-
-export async function selectRecordCounts(executor: SqlExecutor): Promise<RecordCounts> {
-  const columns = LIST_NAMES.map((name) => `(SELECT count(*) FROM ${name}) AS ${name}`);
-  const [counts] = await executor.selectRows<RecordCounts>(`SELECT ${columns.join(', ')}`);
-  return counts as RecordCounts;
+export async function selectRowCount(executor: SqlExecutor, listName: ListName): Promise<number> {
+  const [row] = await executor.selectRows<{ rowCount: number }>(
+    `SELECT count(*) AS rowCount FROM ${listName}`,
+  );
+  return row?.rowCount ?? 0;
 }
 
 /** Reads every exported table. The result is consistent only inside a transaction. */
@@ -33,8 +32,8 @@ export async function selectUserData(
   transaction: SqlExecutor,
   onProgress?: ProgressListener,
 ): Promise<UserData> {
-  const counts = await selectRecordCounts(transaction);
-  const totalCount = LIST_NAMES.reduce((sum, listName) => sum + counts[listName], 0);
+  let totalCount = 0;
+  for (const listName of LIST_NAMES) totalCount += await selectRowCount(transaction, listName);
   let readCount = 0;
 
   async function selectAllRows<Row>(listName: ListName): Promise<Row[]> {
@@ -76,7 +75,7 @@ export async function applyMergePlan(
   let writtenCount = 0;
 
   async function writeChanges<Item>(
-    { added, replacements }: { added: Item[]; replacements: Item[] },
+    { added, replacements }: ListChanges<Item>,
     upsertRecords: (executor: SqlExecutor, records: Item[]) => Promise<void>,
   ): Promise<void> {
     const records = [...added, ...replacements];

@@ -127,7 +127,3 @@ function assertUniqueKeys(lists: RecordLists, listName: ListName): void {
     seenKeys.add(record[keyField]);
   }
 }
-
-export function countRecords(lists: RecordLists): number {
-  return LIST_NAMES.reduce((sum, listName) => sum + lists[listName].length, 0);
-}

@@ -5,7 +5,7 @@ import { DEFAULT_PROFILE_FIELDS, type Profile } from './profile';
 import type { RestPermission } from './restPermission';
 import type { ThoughtRecord } from './thoughtRecord';
 
-interface ListChanges<Item> {
+export interface ListChanges<Item> {
   added: Item[];
   /** Each of these takes the place of one local record. */
   replacements: Item[];

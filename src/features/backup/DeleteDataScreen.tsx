@@ -1,5 +1,82 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { deleteAllData } from '@/state/backup/deleteAllData';
+import { useRecordCounts } from '@/state/backup/recordCounts';
+import { useAction } from '@/state/useAction';
+import { Button } from '@/ui/Button';
+import { RowGroup } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Heading, Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { formatStoredData } from './backupText';
+
+const CONFIRMATION_WORD = 'DELETE';
+const MAX_CONFIRMATION_LENGTH = 40;
 
 export function DeleteDataScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const counts = useRecordCounts();
+  const deletion = useAction(deleteAllData);
+  const management = useAction(({ services }) => services.billing.openSubscriptionManagement());
+  const [confirmationText, setConfirmationText] = useState('');
+  const header = <ScreenHeader title="Delete all data" />;
+  if (!counts) return <Screen header={header} />;
+
+  const footer = (
+    <>
+      {deletion.isError && <Notice kind="error" message="Couldn't finish deleting. Try again." />}
+      <Button
+        variant="danger"
+        label="Delete everything"
+        isDisabled={confirmationText.trim().toUpperCase() !== CONFIRMATION_WORD}
+        isBusy={deletion.isPending}
+        onPress={deletion.mutate}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <Heading>{"This can't be undone"}</Heading>
+      <Text color="textSecondary">
+        {`This erases ${formatStoredData(counts)} from this phone, along with drafts, reminders and settings.`}
+      </Text>
+      <RowGroup>
+        <ListRow
+          icon={Share}
+          tone="primary"
+          title="Export a copy first"
+          description="Copies you have saved elsewhere are not deleted."
+          onPress={() => navigation.navigate('Export')}
+        />
+        <ListRow
+          icon={BadgeCheck}
+          tone="support"
+          title="Manage subscription"
+          description="Deleting your data does not cancel a subscription."
+          onPress={management.mutate}
+        />
+      </RowGroup>
+      {management.isError && (
+        <Notice
+          kind="error"
+          message="Couldn't open the store. You can cancel under Subscriptions in your store account."
+        />
+      )}
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        maxLength={MAX_CONFIRMATION_LENGTH}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </Screen>
+  );
 }
