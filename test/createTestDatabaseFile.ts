@@ -6,7 +6,7 @@ const sqlJsPromise = initSqlJs();
 export interface TestDatabaseFile extends DatabaseFile {
   /** The files that `archiveFile` renamed. */
   archivedFiles: Uint8Array[];
-  /** The file's current bytes. Resets the pragmas of an open connection. */
+  /** The file's current pages, free pages included. */
   readBytes(): Uint8Array;
   /** Reads through the open connection, outside the app's queue. */
   selectRows(sql: string): Record<string, SqlValue>[];
@@ -21,16 +21,25 @@ export function createTestDatabaseFile(
   let closedBytes = initialBytes;
   let openSqlite: SqlJsDatabase | null = null;
 
+  function readBytes(): Uint8Array {
+    try {
+      return openSqlite?.export() ?? closedBytes;
+    } catch {
+      // export() copies pages through SQLite, which can neither read nor change a corrupt file.
+      return closedBytes;
+    }
+  }
+
   function closeFile(): void {
     if (!openSqlite) return;
-    closedBytes = openSqlite.export();
+    closedBytes = readBytes();
     openSqlite.close();
     openSqlite = null;
   }
 
   const file: TestDatabaseFile = {
     archivedFiles: [],
-    readBytes: () => openSqlite?.export() ?? closedBytes,
+    readBytes,
     selectRows: (sql) => readRows(openSqlite, sql),
     closeFile,
     async openConnection() {

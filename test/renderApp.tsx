@@ -2,6 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { App } from '@/App';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
+import { FakeTimePicker } from '../dev/fakes/FakeTimePicker';
 import { applyScenario } from '../dev/scenarios/applyScenario';
 import type { Scenario } from '../dev/scenarios/seed';
 import { createTestDatabaseFile, type TestDatabaseFile } from './createTestDatabaseFile';
@@ -20,7 +21,7 @@ export async function renderApp({
   databaseFile = createTestDatabaseFile(),
 }: RenderAppOptions = {}) {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  const fakes = createFakeServices(databaseFile);
+  const fakes = { ...createFakeServices(databaseFile), TimePicker: FakeTimePicker };
   if (scenario) await applyScenario(scenario, fakes);
   // The navigator listens to BackHandler itself. Routing it to the fake keeps one listener order.
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => ({

@@ -10,7 +10,6 @@ import { createFakeNotifications, type FakeNotifications } from './createFakeNot
 import { createFakeSystem, type FakeSystem } from './createFakeSystem';
 import { createFaultyDatabaseFile, type FaultyDatabaseFile } from './createFaultyDatabaseFile';
 import { createListenerSet } from './createListenerSet';
-import { FakeTimePicker } from './FakeTimePicker';
 
 export interface FakeServices extends Services {
   appLock: FakeAppLock;
@@ -52,6 +51,7 @@ export function createFakeServices(databaseFile: DatabaseFile): FakeServices {
     system: createFakeSystem(),
     generateId: () => `id-${++idCount}`,
     useFontScale: () => 1,
-    TimePicker: FakeTimePicker,
+    // This module must load without React Native. A caller that renders passes FakeTimePicker.
+    TimePicker: () => null,
   };
 }

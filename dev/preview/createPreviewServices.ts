@@ -6,6 +6,7 @@ import { createSystemService } from '@/platform/createSystemService';
 import type { Services } from '@/services/Services';
 import { getDatabaseFileName } from '../databaseFileName';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { FakeTimePicker } from '../fakes/FakeTimePicker';
 import { applyScenario } from '../scenarios/applyScenario';
 import { createBrowserDatabaseFile } from './createBrowserDatabaseFile';
 import { createBrowserFileService } from './createBrowserFileService';
@@ -19,7 +20,7 @@ declare global {
 /** Real SQLite, with stand-ins for what a browser lacks. A scenario also fixes the clock. */
 export async function createPreviewServices(scenarioName: string | null): Promise<Services> {
   const fakes = createFakeServices(createBrowserDatabaseFile(getDatabaseFileName(scenarioName)));
-  const services = { ...fakes, generateId: randomUUID, useFontScale };
+  const services = { ...fakes, generateId: randomUUID, useFontScale, TimePicker: FakeTimePicker };
   installPreviewStyles();
   globalThis.preview = { fakes, setFontScale };
 

@@ -95,6 +95,8 @@ async function writeScreenshot(
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, `${fileStem}.png`),
     animations: 'disabled',
+    // Expo's bundling indicator.
+    style: '.__expo_fast_refresh { display: none !important }',
   });
 }
 

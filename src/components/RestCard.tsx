@@ -30,7 +30,7 @@ export function RestCard({ permission }: { permission: RestPermission }): ReactN
           onPress={() => navigation.navigate('Rest')}
         >
           {!isLargeText && <RestScene />}
-          <View style={[styles.message, { marginTop: isLargeText ? SPACING.lg : -SPACING.xl }]}>
+          <View style={[styles.message, { marginTop: isLargeText ? SPACING.lg : -SPACING.xxl }]}>
             <Text variant="heading">{REST_PERMISSION_HEADLINE}</Text>
             <Caption>{REST_REASON_TEXT[triggerReason]}</Caption>
           </View>

@@ -9,7 +9,7 @@ export const RESULT_HEADLINES: Record<StrainBand, string> = {
 
 /** The title of the next step, by the most strained dimension. */
 export const NEXT_STEP_TITLES: Record<Dimension, string> = {
-  energy: 'Your energy needs a top-up',
+  energy: 'You could use a breather',
   guilt: 'Guilt showed up today',
   support: 'Support felt thin today',
   selfCompassion: 'You could use some kindness',

@@ -4,7 +4,7 @@ export const REST_PERMISSION_HEADLINE = 'You have permission to stop today.';
 
 export const REST_REASON_TEXT: Record<RestReason, string> = {
   single_day: 'Your energy is low, and today is heavy.',
-  streak: 'At least three of your recent check-ins were heavy.',
+  streak: 'Three recent check-ins were heavy.',
   trend: 'Today is much heavier than your usual.',
 };
 

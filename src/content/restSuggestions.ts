@@ -9,7 +9,8 @@ export type RestActivity =
   | 'listen'
   | 'look'
   | 'write'
-  | 'talk'
+  | 'ask'
+  | 'chat'
   | 'walk'
   | 'wash'
   | 'breathe'
@@ -37,7 +38,7 @@ const ON_DUTY_ENTRIES: Entry[] = [
   ['Pick one chore, leave it until tomorrow, and sit', 'sit', ['guilt', 'energy']],
   ['Write down three things you did today', 'write', ['guilt', 'selfCompassion']],
   ['Do nothing useful for five minutes', 'sit', ['guilt']],
-  ['Text someone who is easy to talk to', 'talk', ['support']],
+  ['Text someone who is easy to talk to', 'chat', ['support']],
   ['Look at photos of people who love you', 'look', ['support', 'selfCompassion']],
   ['Listen to a familiar voice for ten minutes', 'listen', ['support']],
   ['Hold your hands under warm water', 'wash', ['selfCompassion', 'sittingWeight']],
@@ -57,8 +58,8 @@ const ON_DUTY_ENTRIES: Entry[] = [
     ['sittingWeight', 'selfCompassion'],
     'breathing',
   ],
-  ['Ask someone to take one thing off your list', 'talk', ['support', 'energy'], 'helpRequest'],
-  ['Tell one person what would help', 'talk', ['support', 'sittingWeight'], 'helpRequest'],
+  ['Ask someone to take one thing off your list', 'ask', ['support', 'energy'], 'helpRequest'],
+  ['Tell one person what would help', 'ask', ['support', 'sittingWeight'], 'helpRequest'],
   [
     'Say to yourself what you would say to a friend',
     'comfort',
@@ -79,7 +80,7 @@ const OFF_DUTY_ENTRIES: Entry[] = [
   ['If you can, take a shower without hurrying', 'wash', ['selfCompassion', 'energy']],
   ['If you can, walk to the corner and back', 'walk', ['sittingWeight', 'guilt']],
   ['If you can, stand outside for five minutes', 'look', ['sittingWeight', 'support']],
-  ['If you can, call a friend from another room', 'talk', ['support']],
+  ['If you can, call a friend from another room', 'chat', ['support']],
   [
     'If you can, spend ten minutes on something you used to love',
     'listen',

@@ -19,7 +19,8 @@ export function createDatabase(connection: SqlConnection): Database {
       mutex.runExclusive(() => executor.runStatement(sql, parameters)),
     selectRows: (sql, parameters) => mutex.runExclusive(() => executor.selectRows(sql, parameters)),
     runTransaction: (task) => mutex.runExclusive(() => runInTransaction(executor, task)),
-    close: () => mutex.runExclusive(() => connection.close()),
+    // Closing follows another error, which a failure to close a damaged file must not replace.
+    close: () => mutex.runExclusive(() => connection.close()).catch(() => undefined),
   };
 }
 

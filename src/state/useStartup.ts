@@ -31,8 +31,7 @@ export function useStartup(services: Services): Startup {
   }, [services]);
 
   async function closeDatabase(): Promise<void> {
-    // A damaged database can fail to close, and an earlier attempt may have closed it already.
-    if (state.status === 'ready') await state.context.database.close().catch(() => undefined);
+    if (state.status === 'ready') await state.context.database.close();
   }
 
   return {

@@ -9,6 +9,7 @@ import { useTheme } from './theme';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from './tokens';
 
 const COUNTER_THRESHOLD = 0.9;
+const INPUT_PADDING = 14;
 
 interface TextFieldProps extends Pick<
   TextInputProps,
@@ -106,8 +107,6 @@ export function TextField({
     </Column>
   );
 }
-
-const INPUT_PADDING = 14;
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADIUS.control + 4, borderWidth: 1 },

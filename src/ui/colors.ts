@@ -98,6 +98,7 @@ const NIGHT_COLORS: Colors = {
   primary: '#FBF3E4',
   onPrimary: '#2A2C52',
   primaryMuted: '#454668',
+  danger: '#F8B9AC',
   energy: '#F8CF7E',
 };
 

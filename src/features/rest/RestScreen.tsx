@@ -55,7 +55,7 @@ export function RestScreen(): ReactNode {
   return (
     <Screen
       header={header}
-      hero={!isLargeText && <RestScene visibleHeight={200} />}
+      hero={!isLargeText && <RestScene visibleHeight={208} />}
       footer={footer}
     >
       <Heading variant="display">

@@ -8,6 +8,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Footprints from 'lucide-react-native/icons/footprints';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Music from 'lucide-react-native/icons/music';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Wind from 'lucide-react-native/icons/wind';
@@ -29,7 +30,8 @@ const ACTIVITY_ICONS: Record<RestActivity, LucideIcon> = {
   listen: Music,
   look: Eye,
   write: PenLine,
-  talk: HandHeart,
+  ask: HandHeart,
+  chat: MessageCircle,
   walk: Footprints,
   wash: Droplets,
   breathe: Wind,

@@ -4,7 +4,7 @@ import { PALETTES, SKY_COLORS } from '../colors';
 import { Landscape } from './Landscape';
 import { Hills, Moon, Stars, Tree } from './shapes';
 
-const VIEW_BOX_HEIGHT = 292;
+const VIEW_BOX_HEIGHT = 316;
 const COLORS = {
   skyBottom: '#8A6486',
   hillFar: '#5C4F7C',
@@ -24,7 +24,7 @@ const STAR_POSITIONS = [
 ];
 
 /** A house under the moon. Its nearest hill has the background color of `NightTheme`. */
-export function RestScene({ visibleHeight = 180 }: { visibleHeight?: number }): ReactNode {
+export function RestScene({ visibleHeight = 204 }: { visibleHeight?: number }): ReactNode {
   const { background } = PALETTES.night;
 
   return (
