@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenFrame, type ScreenSlots } from './ScreenFrame';
 import { SIZE, SPACING } from './tokens';
+import { useContentOverflow } from './useContentOverflow';
 
 type ListScreenProps<Item> = ScreenSlots &
   Pick<
@@ -21,11 +22,14 @@ export function ListScreen<Item>({
   footer,
   ...listProps
 }: ListScreenProps<Item>): ReactNode {
+  const { isOverflowing, scrollViewProps } = useContentOverflow();
+
   return (
-    <ScreenFrame header={header} footer={footer}>
-      <View style={styles.list}>
+    <ScreenFrame header={header} footer={footer} hasFooterDivider={isOverflowing}>
+      <View onLayout={scrollViewProps.onLayout} style={styles.list}>
         <FlashList
           {...listProps}
+          onContentSizeChange={scrollViewProps.onContentSizeChange}
           // The default keeps the scroll position, which hides a row that is inserted at the top.
           maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={RowSeparator}

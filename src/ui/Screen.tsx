@@ -1,12 +1,11 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Column, Spacer } from './layout';
 import { contentStyles, ScreenFrame, type ScreenSlots } from './ScreenFrame';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
-
-const MIN_HEIGHT_FOR_LARGE_FOOTER = 700;
+import { useContentOverflow } from './useContentOverflow';
 
 interface ScreenProps extends ScreenSlots {
   /** A full-width illustration. The content overlaps its lower edge as a sheet. */
@@ -23,20 +22,22 @@ export function Screen({
   contentKey,
   children,
 }: PropsWithChildren<ScreenProps>): ReactNode {
-  const { colors, isLargeText } = useTheme();
-  const { height } = useWindowDimensions();
+  const { colors, isLargeText, isSmallScreen } = useTheme();
+  const { isOverflowing, scrollViewProps } = useContentOverflow();
   const [footerHeight, setFooterHeight] = useState(0);
-  // With large text on a short screen, a fixed footer would leave no room for the content.
-  const isFooterFixed = !isLargeText || height >= MIN_HEIGHT_FOR_LARGE_FOOTER;
+  // With large text on a small screen, a fixed footer would leave no room for the content.
+  const isFooterFixed = !(isLargeText && isSmallScreen);
 
   return (
     <ScreenFrame
       header={header}
       footer={isFooterFixed && footer}
+      hasFooterDivider={isOverflowing}
       onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
       <KeyboardAwareScrollView
         key={contentKey}
+        {...scrollViewProps}
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -13,6 +13,8 @@ export interface ScreenSlots {
 }
 
 interface ScreenFrameProps extends ScreenSlots {
+  /** Marks the edge at which the footer hides content. */
+  hasFooterDivider: boolean;
   onFooterLayout?: (event: LayoutChangeEvent) => void;
 }
 
@@ -20,6 +22,7 @@ interface ScreenFrameProps extends ScreenSlots {
 export function ScreenFrame({
   header,
   footer,
+  hasFooterDivider,
   onFooterLayout,
   children,
 }: PropsWithChildren<ScreenFrameProps>): ReactNode {
@@ -43,7 +46,14 @@ export function ScreenFrame({
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={onFooterLayout}
-            style={[contentStyles.column, styles.footer, { backgroundColor: colors.background }]}
+            style={[
+              contentStyles.column,
+              styles.footer,
+              {
+                backgroundColor: colors.background,
+                borderColor: hasFooterDivider ? colors.border : colors.background,
+              },
+            ]}
           >
             {footer}
           </View>
@@ -64,5 +74,5 @@ export const contentStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  footer: { gap: SPACING.sm, paddingVertical: SPACING.md, borderTopWidth: 1 },
 });

@@ -17,8 +17,9 @@ export function Text({
   align,
   ...textProps
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
-  const { maxScale, ...font } = TYPOGRAPHY[variant];
+  const { colors, isSmallScreen } = useTheme();
+  const { maxScale, ...font } =
+    TYPOGRAPHY[isSmallScreen && variant === 'display' ? 'title' : variant];
 
   return (
     <NativeText

@@ -18,8 +18,10 @@ interface QuestionCardProps {
 }
 
 export function QuestionCard({ dimension, rating, onChangeRating }: QuestionCardProps): ReactNode {
-  const { isLargeText } = useTheme();
+  const { isLargeText, isSmallScreen } = useTheme();
   const { name, question, answerLabels } = DIMENSION_TEXT[dimension];
+  // On a small screen the last card needs the space for its note.
+  const hasIllustration = !(isSmallScreen && dimension === 'sittingWeight');
   const options = RATINGS.map((value) => ({ value, label: answerLabels[value] }));
   const inputProps = { label: question, options, value: rating, onChange: onChangeRating };
 
@@ -34,16 +36,18 @@ export function QuestionCard({ dimension, rating, onChangeRating }: QuestionCard
 
   return (
     <>
-      <View style={styles.illustration}>
-        <DimensionScene name={dimension} value={rating} />
-      </View>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <DimensionScene name={dimension} value={rating} />
+        </View>
+      )}
       <Column gap="xs">
         <Text variant="label" color={dimension}>
           {`${name} · ${DIMENSIONS.indexOf(dimension) + 1} of ${DIMENSIONS.length}`}
         </Text>
         <FocusedHeading>{question}</FocusedHeading>
       </Column>
-      <View aria-hidden style={styles.answer}>
+      <View aria-hidden style={[styles.answer, hasIllustration && styles.flexibleAnswer]}>
         {rating === null ? (
           <Text color="textSecondary" align="center">
             Tap or slide to answer
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.illustration,
     overflow: 'hidden',
   },
-  answer: { flexGrow: 1, justifyContent: 'flex-end', minHeight: TYPOGRAPHY.heading.lineHeight },
+  flexibleAnswer: { flexGrow: 1 },
+  answer: { justifyContent: 'flex-end', minHeight: TYPOGRAPHY.heading.lineHeight },
 });

@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { CrisisLink } from '@/components/CrisisButton';
 import type { ProfileFormValues } from '@/components/ProfileFieldset';
 import { SaveError } from '@/components/SaveError';
@@ -20,13 +19,11 @@ import { PageDots } from './PageDots';
 import { DisclaimerCard, PrivacyCard, PurposeCard } from './WelcomeCards';
 
 const CARD_COUNT = 3;
-const MIN_HEIGHT_FOR_TALL_HORIZON = 760;
 const TALL_HORIZON_HEIGHT = 330;
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
-  const isTallScreen = useWindowDimensions().height >= MIN_HEIGHT_FOR_TALL_HORIZON;
+  const { isLargeText, isSmallScreen } = useTheme();
   const profile = useProfile();
   const accept = useAction(acceptDisclaimer);
   const guardDoubleTap = useDoubleTapGuard();
@@ -87,7 +84,9 @@ export function WelcomeScreen(): ReactNode {
       hero={
         !isLastCard &&
         !isLargeText && (
-          <Horizon visibleHeight={isFirstCard && isTallScreen ? TALL_HORIZON_HEIGHT : undefined} />
+          <Horizon
+            visibleHeight={isFirstCard && !isSmallScreen ? TALL_HORIZON_HEIGHT : undefined}
+          />
         )
       }
       footer={footer}

@@ -21,7 +21,7 @@ import { RestSuggestionRow } from './RestSuggestionRow';
 /** The rest permission and its suggestions. Without a pending permission it shows the suggestions only. */
 export function RestScreen(): ReactNode {
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isSmallScreen } = useTheme();
   const { currentLocalDate } = useStore();
   const { hasCaringEnded } = useProfile();
   const checkIn = useCheckIn(currentLocalDate);
@@ -55,7 +55,7 @@ export function RestScreen(): ReactNode {
   return (
     <Screen
       header={header}
-      hero={!isLargeText && <RestScene visibleHeight={208} />}
+      hero={!isLargeText && !isSmallScreen && <RestScene visibleHeight={208} />}
       footer={footer}
     >
       <Heading variant="display">

@@ -8,6 +8,7 @@ import { Heading } from '@/ui/Text';
 
 const SUNRISE_HOUR = 6;
 const SUNSET_HOUR = 19;
+const MAX_DISPLAY_NAME_LENGTH = 12;
 
 function getSalutation(hour: number): string {
   // "Good morning" is the wrong thing to say to someone who is still awake at 2 a.m.
@@ -19,8 +20,9 @@ function getSalutation(hour: number): string {
 export function Greeting(): ReactNode {
   const salutation = getSalutation(useStore().currentHour);
   const { firstName } = useProfile();
+  const variant = firstName && firstName.length > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display';
   return (
-    <Heading variant="display">{firstName ? `${salutation}, ${firstName}` : salutation}</Heading>
+    <Heading variant={variant}>{firstName ? `${salutation}, ${firstName}` : salutation}</Heading>
   );
 }
 
