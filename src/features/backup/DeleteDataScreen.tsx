@@ -30,6 +30,15 @@ export function DeleteDataScreen(): ReactNode {
   const footer = (
     <>
       {deletion.isError && <Notice kind="error" message="Couldn't finish deleting. Try again." />}
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        maxLength={MAX_CONFIRMATION_LENGTH}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       <Button
         variant="danger"
         label="Delete everything"
@@ -48,18 +57,18 @@ export function DeleteDataScreen(): ReactNode {
       </Text>
       <RowGroup>
         <ListRow
-          icon={Share}
-          tone="primary"
-          title="Export a copy first"
-          description="Copies you have saved elsewhere are not deleted."
-          onPress={() => navigation.navigate('Export')}
-        />
-        <ListRow
           icon={BadgeCheck}
           tone="support"
           title="Manage subscription"
           description="Deleting your data does not cancel a subscription."
           onPress={management.mutate}
+        />
+        <ListRow
+          icon={Share}
+          tone="primary"
+          title="Export a copy first"
+          description="Copies you have saved elsewhere are not deleted."
+          onPress={() => navigation.navigate('Export')}
         />
       </RowGroup>
       {management.isError && (
@@ -68,15 +77,6 @@ export function DeleteDataScreen(): ReactNode {
           message="Couldn't open the store. You can cancel under Subscriptions in your store account."
         />
       )}
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-        maxLength={MAX_CONFIRMATION_LENGTH}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
     </Screen>
   );
 }

@@ -58,16 +58,14 @@ export function ExportScreen(): ReactNode {
 
   return (
     <Screen header={header} footer={footer}>
-      <Heading>Keep a copy of your records</Heading>
-      <Text color="textSecondary">
-        They are only on this phone. With a copy, you can bring them to a new one.
-      </Text>
+      <Heading>Keep your own copy</Heading>
+      <Text color="textSecondary">Your records are only on this phone.</Text>
       <RowGroup>
         <ListRow
           icon={Eye}
           tone="energy"
           title="Anyone with the file can read it"
-          description="It has no password. Avoid an email account or folder that you share with family."
+          description="It has no password. Avoid a shared email account or folder."
         />
         <ListRow
           icon={FileText}
@@ -78,8 +76,8 @@ export function ExportScreen(): ReactNode {
         <ListRow
           icon={Smartphone}
           tone="support"
-          title="Keep it off this phone"
-          description="Then it is still there if the phone is lost."
+          title="Save it somewhere else"
+          description="If this phone is lost or replaced, the file brings your records back."
         />
       </RowGroup>
       <Caption align="center">

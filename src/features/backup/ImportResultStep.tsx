@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { FocusedHeading } from '@/components/FocusedHeading';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Button } from '@/ui/Button';
@@ -7,6 +8,8 @@ import { Horizon } from '@/ui/illustrations/Horizon';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+
+const HORIZON_HEIGHT_FRACTION = 0.33;
 
 interface ImportResultStepProps {
   title: string;
@@ -21,11 +24,12 @@ export function ImportResultStep({
 }: ImportResultStepProps): ReactNode {
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
 
   return (
     <Screen
       header={<ScreenHeader />}
-      hero={!isLargeText && <Horizon />}
+      hero={!isLargeText && <Horizon visibleHeight={height * HORIZON_HEIGHT_FRACTION} />}
       footer={
         <>
           <Button label="Done" onPress={navigation.goBack} />

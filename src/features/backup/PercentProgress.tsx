@@ -14,11 +14,11 @@ export function PercentProgress({
 
   return (
     <Column gap="sm">
+      <ProgressBar label={label} value={percent} maxValue={100} />
       <Row aria-hidden justify="space-between">
         <Caption>{label}</Caption>
         <Caption>{`${percent}%`}</Caption>
       </Row>
-      <ProgressBar label={label} value={percent} maxValue={100} />
     </Column>
   );
 }
