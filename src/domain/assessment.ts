@@ -10,8 +10,10 @@ export type Subscale = (typeof SUBSCALES)[number];
 
 export type SubscaleBand = 'low' | 'moderate' | 'high';
 
+export const MIN_SUBSCALE_SCORE = 10;
 export const MIN_MODERATE_SCORE = 23;
 export const MIN_HIGH_SCORE = 42;
+export const MAX_SUBSCALE_SCORE = 50;
 
 export type AssessmentScores = Record<`${Subscale}Score`, number> &
   Record<`${Subscale}Band`, SubscaleBand>;
@@ -37,13 +39,19 @@ export interface CompletedAssessment extends AssessmentFields, AssessmentScores 
 
 export type Assessment = DraftAssessment | CompletedAssessment;
 
+export interface AssessmentResult {
+  assessment: CompletedAssessment;
+  /** The latest earlier assessment that has the same `instrumentId`. */
+  previous: Pick<CompletedAssessment, 'completedLocalDate' | `${Subscale}Score`> | null;
+}
+
 /** The scoring key of ProQOL 5. Item numbers start at 1. */
-const ITEM_NUMBERS: Record<Subscale, number[]> = {
+export const ITEM_NUMBERS: Record<Subscale, number[]> = {
   cs: [3, 6, 12, 16, 18, 20, 22, 24, 27, 30],
   bo: [1, 4, 8, 10, 15, 17, 19, 21, 26, 29],
   sts: [2, 5, 7, 9, 11, 13, 14, 23, 25, 28],
 };
-const REVERSED_ITEM_NUMBERS = [1, 4, 15, 17, 29];
+export const REVERSED_ITEM_NUMBERS = [1, 4, 15, 17, 29];
 
 export function scoreAssessment(answers: number[]): AssessmentScores {
   const csScore = sumSubscale(answers, 'cs');
@@ -67,7 +75,7 @@ function sumSubscale(answers: number[], subscale: Subscale): number {
   }, 0);
 }
 
-function getSubscaleBand(score: number): SubscaleBand {
+export function getSubscaleBand(score: number): SubscaleBand {
   if (score >= MIN_HIGH_SCORE) return 'high';
   if (score >= MIN_MODERATE_SCORE) return 'moderate';
   return 'low';

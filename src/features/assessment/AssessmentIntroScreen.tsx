@@ -1,5 +1,103 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
+import { useConfirmDialog } from '@/components/ConfirmDialog';
+import { FocusedHeading } from '@/components/FocusedHeading';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ASSESSMENT_LENGTH, describeDraftProgress } from '@/content/assessmentStatus';
+import { formatCount } from '@/content/formatCount';
+import { INSTRUMENT } from '@/content/instrument';
+import type { DraftAssessment } from '@/domain/assessment';
+import { countAnswers } from '@/domain/assessmentDraft';
+import { deleteAssessment } from '@/state/assessments/assessmentActions';
+import { useAssessmentStatus } from '@/state/assessments/useAssessmentStatus';
+import { useAction } from '@/state/useAction';
+import { Button } from '@/ui/Button';
+import { RowGroup } from '@/ui/Card';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Caption, Text } from '@/ui/Text';
+import { SceneBanner } from './SceneBanner';
 
 export function AssessmentIntroScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const showConfirmDialog = useConfirmDialog();
+  const deletion = useAction(deleteAssessment);
+  const status = useAssessmentStatus();
+  const header = <ScreenHeader />;
+
+  if (!status) return <Screen header={header} />;
+
+  const { resumableDraft, draftState } = status;
+
+  function openCards(): void {
+    navigation.dispatch(StackActions.replace('Assessment'));
+  }
+
+  function confirmRestart({ id, answers }: DraftAssessment): void {
+    showConfirmDialog({
+      title: 'Start again?',
+      message: `This clears the ${formatCount(countAnswers(answers), 'answer')} you gave so far. Your past results stay.`,
+      confirmLabel: 'Clear and start again',
+      onConfirm: () => deletion.mutateAsync(id).then(openCards),
+    });
+  }
+
+  const footer = resumableDraft ? (
+    <>
+      <Button label={`Continue, ${describeDraftProgress(resumableDraft)}`} onPress={openCards} />
+      <Button variant="text" label="Start again" onPress={() => confirmRestart(resumableDraft)} />
+    </>
+  ) : (
+    <Button label="Begin" onPress={openCards} />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {draftState === 'stale' && (
+        <Notice
+          kind="info"
+          message="You began this a week or more ago. If things have changed since, you can start again."
+        />
+      )}
+      {draftState === 'incompatible' && (
+        <Notice
+          kind="info"
+          message="The wording has changed since you paused, so this starts from the first statement."
+        />
+      )}
+      <SceneBanner treeCount={3} />
+      <Column gap="xs">
+        <FocusedHeading>How is caring affecting you?</FocusedHeading>
+        <Text color="textSecondary">
+          Compassion fatigue is the wear that comes from caring for someone. Naming it can help.
+        </Text>
+      </Column>
+      <RowGroup>
+        <ListRow
+          icon={Clock}
+          tone="support"
+          title={ASSESSMENT_LENGTH}
+          description="Pause any time. Each answer is saved."
+        />
+        <ListRow
+          icon={CalendarDays}
+          tone="support"
+          title="Think of the last 30 days"
+          description="Say how often each one was true."
+        />
+        <ListRow
+          icon={Compass}
+          tone="support"
+          title="Three scores, in plain words"
+          description="What caring gives you, and what it takes."
+        />
+      </RowGroup>
+      <Caption>{INSTRUMENT.attribution}</Caption>
+    </Screen>
+  );
 }
