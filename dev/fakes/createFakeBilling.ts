@@ -10,6 +10,8 @@ export interface FakeBilling extends BillingService {
   /** How the payment sheet ends. */
   purchaseStatus: PurchaseOutcome['status'];
   products: SubscriptionProduct[];
+  /** The App Store reports an expiry, and Google Play does not. */
+  expiresAt: ActivePurchase['expiresAt'];
   isAcknowledged: boolean;
   managementOpenCount: number;
   /** Completes a purchase outside the payment sheet, as a later approval does. */
@@ -26,7 +28,7 @@ export function createFakeBilling(): FakeBilling {
   }
 
   function getPurchase(): ActivePurchase {
-    return { productId, isFreeTrial: billing.status === 'trial', expiresAt: null };
+    return { productId, isFreeTrial: billing.status === 'trial', expiresAt: billing.expiresAt };
   }
 
   const billing: FakeBilling = {
@@ -51,6 +53,7 @@ export function createFakeBilling(): FakeBilling {
         freeTrial: null,
       },
     ],
+    expiresAt: null,
     isAcknowledged: false,
     managementOpenCount: 0,
     addPurchaseListener: purchaseListeners.addListener,

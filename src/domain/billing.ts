@@ -25,3 +25,13 @@ export interface ActivePurchase {
 export type PurchaseOutcome =
   | { status: 'purchased'; purchase: ActivePurchase }
   | { status: 'pending' | 'cancelled' | 'already_owned' | 'refused' };
+
+/** How a purchase or a restore ended. `unavailable` means that the store failed or timed out. */
+export type StoreResult =
+  | 'subscribed'
+  | 'restored'
+  | 'pending'
+  | 'cancelled'
+  | 'refused'
+  | 'nothing_to_restore'
+  | 'unavailable';
