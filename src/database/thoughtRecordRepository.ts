@@ -12,6 +12,17 @@ export interface ThoughtRecordCounts {
 
 export type BalancedThought = Pick<ThoughtRecord, 'id' | 'balancedThought'>;
 
+/** The sort key of the last record of the previous page. */
+export type PageCursor = Pick<ThoughtRecord, 'createdAt' | 'id'>;
+
+interface PageRequest {
+  /** Null selects every type. */
+  guiltType: GuiltType | null;
+  /** Null selects the first page. */
+  cursor: PageCursor | null;
+  limit: number;
+}
+
 const TABLE: Table<keyof ThoughtRecord> = {
   name: 'thoughtRecords',
   keyColumn: 'id',
@@ -43,6 +54,43 @@ export function upsertThoughtRecords(
 ): Promise<void> {
   const rows = records.map((record) => ({ ...record, emotions: JSON.stringify(record.emotions) }));
   return upsertRows(executor, TABLE, rows);
+}
+
+export function deleteThoughtRecordRow(executor: SqlExecutor, id: string): Promise<void> {
+  return executor.runStatement('DELETE FROM thoughtRecords WHERE id = ?', [id]);
+}
+
+export async function selectThoughtRecord(
+  executor: SqlExecutor,
+  id: string,
+): Promise<ThoughtRecord | null> {
+  const [row] = await executor.selectRows<ThoughtRecordRow>(
+    'SELECT * FROM thoughtRecords WHERE id = ?',
+    [id],
+  );
+  return row ? parseThoughtRecordRow(row) : null;
+}
+
+/** Newest first, by `createdAt`. */
+export async function selectThoughtRecordPage(
+  executor: SqlExecutor,
+  { guiltType, cursor, limit }: PageRequest,
+): Promise<ThoughtRecord[]> {
+  const rows = await executor.selectRows<ThoughtRecordRow>(
+    `SELECT * FROM thoughtRecords
+     WHERE ${guiltType ? 'guiltType = ?' : 'TRUE'} AND ${cursor ? '(createdAt, id) < (?, ?)' : 'TRUE'}
+     ORDER BY createdAt DESC, id DESC LIMIT ?`,
+    [...(guiltType ? [guiltType] : []), ...(cursor ? [cursor.createdAt, cursor.id] : []), limit],
+  );
+  return rows.map(parseThoughtRecordRow);
+}
+
+/** The `id` of the most recently updated draft. */
+export async function selectLatestDraftId(executor: SqlExecutor): Promise<string | null> {
+  const [row] = await executor.selectRows<{ id: string }>(
+    "SELECT id FROM thoughtRecords WHERE status = 'draft' ORDER BY updatedAt DESC LIMIT 1",
+  );
+  return row?.id ?? null;
 }
 
 export async function selectThoughtRecordCounts(

@@ -38,6 +38,8 @@ export const thoughtRecordContentSchema = v.object({
 export type Emotion = v.InferOutput<typeof emotionSchema>;
 export type ThoughtRecordContent = v.InferOutput<typeof thoughtRecordContentSchema>;
 
+export type ThoughtRecordAnswers = Omit<ThoughtRecordContent, 'guiltType'>;
+
 export interface ThoughtRecord extends ThoughtRecordContent {
   id: string;
   status: 'draft' | 'complete';
@@ -48,10 +50,16 @@ export interface ThoughtRecord extends ThoughtRecordContent {
 export type RequiredField = 'situation' | 'automaticThought' | 'beliefBefore' | 'balancedThought';
 
 /** The first field, in step order, that prevents completion. */
-export function findMissingField(content: ThoughtRecordContent): RequiredField | null {
+export function findMissingField(content: ThoughtRecordAnswers): RequiredField | null {
   if (isBlank(content.situation)) return 'situation';
   if (isBlank(content.automaticThought)) return 'automaticThought';
   if (content.beliefBefore === null) return 'beliefBefore';
   if (isBlank(content.balancedThought)) return 'balancedThought';
   return null;
+}
+
+/** The emotion that `outcomeIntensity` re-rates. The first wins a tie, and an unrated one ranks last. */
+export function findStrongestEmotion(emotions: Emotion[]): Emotion | null {
+  const maxIntensity = Math.max(...emotions.map(({ intensity }) => intensity ?? -1));
+  return emotions.find(({ intensity }) => (intensity ?? -1) === maxIntensity) ?? null;
 }

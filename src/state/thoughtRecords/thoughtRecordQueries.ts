@@ -1,12 +1,14 @@
 import {
   selectBalancedThoughts,
   selectGuiltTypeCounts,
+  selectLatestDraftId,
+  selectThoughtRecord,
   selectThoughtRecordCounts,
   type BalancedThought,
   type ThoughtRecordCounts,
 } from '@/database/thoughtRecordRepository';
 import type { DateRange } from '@/domain/localDate';
-import type { GuiltType } from '@/domain/thoughtRecord';
+import type { GuiltType, ThoughtRecord } from '@/domain/thoughtRecord';
 import { toTimestampRange } from '@/domain/timestampRange';
 import { useDatabaseQuery, type DatabaseQuery } from '../queries';
 
@@ -32,4 +34,16 @@ export function useRecentBalancedThoughts(): BalancedThought[] | undefined {
     key: ['thoughtRecords', 'balancedThoughts'],
     read: (executor) => selectBalancedThoughts(executor, RECENT_BALANCED_THOUGHT_COUNT),
   });
+}
+
+/** Null when no record has the `id`. */
+export function useThoughtRecord(id: string): ThoughtRecord | null | undefined {
+  return useDatabaseQuery({
+    key: ['thoughtRecords', 'id', id],
+    read: (executor) => selectThoughtRecord(executor, id),
+  });
+}
+
+export function useLatestDraftId(): string | null | undefined {
+  return useDatabaseQuery({ key: ['thoughtRecords', 'latestDraftId'], read: selectLatestDraftId });
 }

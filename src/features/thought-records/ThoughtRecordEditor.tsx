@@ -1,0 +1,151 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useConfirmDialog } from '@/components/ConfirmDialog';
+import { SaveError } from '@/components/SaveError';
+import { StepScreen } from '@/components/StepScreen';
+import { useCrisisScan } from '@/components/useCrisisScan';
+import { REVERTED_TO_DRAFT_MESSAGE } from '@/content/thoughtRecordText';
+import { findMissingField, type RequiredField, type ThoughtRecord } from '@/domain/thoughtRecord';
+import { listTexts } from '@/domain/thoughtRecordInput';
+import {
+  REQUIRED_FIELD_STEPS,
+  THOUGHT_RECORD_STEPS,
+  type ThoughtRecordStep,
+} from '@/domain/thoughtRecordSteps';
+import { useThoughtRecordForm } from '@/state/thoughtRecords/useThoughtRecordForm';
+import { Button } from '@/ui/Button';
+import { Spacer } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { useDoubleTapGuard } from '@/ui/useDoubleTapGuard';
+import { DeleteRecordButton } from './DeleteRecordButton';
+import { AnswerStepContent } from './steps/AnswerStepContent';
+import { GuiltTypeStep } from './steps/GuiltTypeStep';
+import { SupportLink } from './SupportLink';
+import { useSaveBeforeExit } from './useSaveBeforeExit';
+
+interface ThoughtRecordEditorProps {
+  /** Null starts a new record. */
+  record: ThoughtRecord | null;
+  initialStep: ThoughtRecordStep;
+}
+
+export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditorProps): ReactNode {
+  const navigation = useNavigation();
+  const showConfirmDialog = useConfirmDialog();
+  const guardDoubleTap = useDoubleTapGuard();
+  const form = useThoughtRecordForm(record);
+  const [step, setStep] = useState(initialStep);
+  const [reportedField, setReportedField] = useState<RequiredField | null>(null);
+  const isCompleting = useRef(false);
+
+  const { input } = form;
+  const { guiltType } = input;
+  const wasComplete = record?.status === 'complete';
+  const missingField = findMissingField(input);
+  const stepIndex = THOUGHT_RECORD_STEPS.indexOf(step);
+  const nextStep = THOUGHT_RECORD_STEPS[stepIndex + 1];
+
+  const scanTexts = useCrisisScan(() => (wasComplete && !form.isEdited ? [] : listTexts(input)));
+  const exitWithoutSaving = useSaveBeforeExit(form.hasUnsavedChanges, form.saveChanges);
+
+  function showStep(targetStep: ThoughtRecordStep): void {
+    Keyboard.dismiss();
+    setStep(targetStep);
+    void form.saveChanges();
+  }
+
+  function showRecord(): void {
+    const isAboveRecord = navigation.getState()?.routes.at(-2)?.name === 'ThoughtRecord';
+    if (isAboveRecord) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('ThoughtRecord', { id: form.id }));
+  }
+
+  async function completeRecord(): Promise<void> {
+    if (missingField) {
+      setReportedField(missingField);
+      showStep(REQUIRED_FIELD_STEPS[missingField]);
+      return scanTexts();
+    }
+    if (isCompleting.current) return;
+    isCompleting.current = true;
+    const isSaved = await form.completeRecord();
+    isCompleting.current = false;
+    // The user can leave during the write.
+    if (!navigation.isFocused()) return;
+    if (isSaved) showRecord();
+    else scanTexts();
+  }
+
+  function confirmExit(exitEditor: () => void): void {
+    showConfirmDialog({
+      title: 'Leave without saving?',
+      message:
+        'Your latest changes could not be saved and may be lost. Freeing some space on this phone can help.',
+      confirmLabel: 'Leave',
+      onConfirm: async () => exitEditor(),
+    });
+  }
+
+  const isSaved = form.hasStoredContent && !form.hasWriteError;
+  // Once Complete has led back to a step, the user need not page forward again.
+  const canCompleteEarly = nextStep && (wasComplete || reportedField !== null) && !missingField;
+
+  const footer = (
+    <>
+      <SaveError isVisible={form.hasWriteError} />
+      <Button
+        label={nextStep ? 'Next' : 'Complete'}
+        isDisabled={guiltType === null}
+        onPress={() => guardDoubleTap(() => (nextStep ? showStep(nextStep) : completeRecord()))}
+      />
+      {exitWithoutSaving ? (
+        <Button
+          variant="dangerText"
+          label="Leave without saving"
+          onPress={() => confirmExit(exitWithoutSaving)}
+        />
+      ) : (
+        canCompleteEarly && (
+          <Button
+            variant="text"
+            label={wasComplete ? 'Done' : 'Complete'}
+            onPress={() => guardDoubleTap(completeRecord)}
+          />
+        )
+      )}
+    </>
+  );
+
+  return (
+    <StepScreen
+      stepIndex={stepIndex}
+      stepCount={THOUGHT_RECORD_STEPS.length}
+      tone="guilt"
+      onPreviousStep={() => showStep(THOUGHT_RECORD_STEPS[stepIndex - 1] ?? step)}
+      footer={footer}
+    >
+      {step === 'guiltType' || guiltType === null ? (
+        <GuiltTypeStep
+          value={guiltType}
+          onChange={(value) => form.updateInput({ guiltType: value })}
+        />
+      ) : (
+        <AnswerStepContent
+          step={step}
+          guiltType={guiltType}
+          input={input}
+          onChange={form.updateInput}
+          missingField={reportedField && missingField}
+          saveStatus={isSaved ? (wasComplete && !missingField ? 'Saved' : 'Draft saved') : null}
+        />
+      )}
+      {wasComplete && missingField && <Notice kind="info" message={REVERTED_TO_DRAFT_MESSAGE} />}
+      <Spacer />
+      {guiltType && <SupportLink guiltType={guiltType} />}
+      {record?.status === 'draft' && (
+        <DeleteRecordButton noun="draft" onDelete={form.deleteRecord} />
+      )}
+    </StepScreen>
+  );
+}
