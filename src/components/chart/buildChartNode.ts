@@ -1,0 +1,40 @@
+import { init, use as registerExtension } from 'echarts/core';
+import 'echarts/lib/chart/line';
+import 'echarts/lib/chart/scatter';
+import 'echarts/lib/component/graphic';
+import 'echarts/lib/component/gridSimple';
+import { SVGRenderer } from 'echarts/renderers';
+import type { SVGVNode } from 'zrender/lib/svg/core.js';
+import type SVGPainter from 'zrender/lib/svg/Painter.js';
+import type { ChartModel } from './chartModel';
+import { buildChartOption } from './chartOption';
+
+// This module evaluates echarts. Reach it only through a dynamic import.
+
+registerExtension(SVGRenderer);
+
+/** The chart as a tree of SVG elements. It needs neither React Native nor a DOM. */
+export function buildChartNode(model: ChartModel): SVGVNode {
+  const { width, height } = model;
+  const chart = init(null, null, { renderer: 'svg', ssr: true, width, height });
+  try {
+    chart.setOption(buildChartOption(model));
+    const painter = chart.getZr().painter as SVGPainter;
+    return expandStyles(painter.renderToVNode({ useViewBox: true }));
+  } finally {
+    chart.dispose();
+  }
+}
+
+/** Replaces each CSS `style` string with attributes, because react-native-svg does not parse it. */
+function expandStyles({ attrs: { style = '', ...attrs }, children, ...node }: SVGVNode): SVGVNode {
+  const declarations = String(style)
+    .split(';')
+    .filter(Boolean)
+    .map((declaration) => declaration.split(':').map((part) => part.trim()));
+  return {
+    ...node,
+    attrs: { ...attrs, ...Object.fromEntries(declarations) },
+    children: children?.map(expandStyles),
+  };
+}

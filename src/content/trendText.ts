@@ -1,0 +1,27 @@
+import type { Dimension } from '@/domain/checkIn';
+import type { TrendSummary } from '@/domain/trend';
+import { STRAIN_BAND_LABELS } from './dimensions';
+import { formatCount } from './formatCount';
+
+/** The name of each dimension in the strain direction, where a higher value is harder. */
+export const DIMENSION_STRAIN_NAMES: Record<Dimension, string> = {
+  energy: 'Low energy',
+  guilt: 'Guilt',
+  support: 'Lack of support',
+  selfCompassion: 'Self-criticism',
+  sittingWeight: 'Weight on the mind',
+};
+
+/** The strain of a day, or the average of a longer range, as a phrase. */
+export function describeStrain({
+  startDate,
+  endDate,
+  averages,
+  checkInCount,
+}: TrendSummary): string {
+  if (!averages) return 'No check-in';
+  const value = `${averages.strain}, ${STRAIN_BAND_LABELS[averages.band]}`;
+  return startDate === endDate
+    ? `Strain ${value}`
+    : `Average strain ${value}, from ${formatCount(checkInCount, 'check-in')}`;
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { CheckIn } from '@/domain/checkIn';
+import { findShortestTrendDayCount } from '@/domain/trend';
+import { useAppContext, useStore } from '@/state/AppContext';
+import { setTrendDayCount } from '@/state/trends/trends';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+
+/** For a window with too few check-ins for a chart. */
+export function EmptyTrend({ recentCheckIns }: { recentCheckIns: CheckIn[] }): ReactNode {
+  const navigation = useNavigation();
+  const { store } = useAppContext();
+  const { currentLocalDate } = useStore();
+  const longerDayCount = findShortestTrendDayCount(recentCheckIns, currentLocalDate);
+  const hasCheckedIn = recentCheckIns.at(-1)?.localDate === currentLocalDate;
+
+  return (
+    <EmptyState
+      scene="energy"
+      title="Check in on at least 2 days to see a trend."
+      description={
+        hasCheckedIn
+          ? "Today's is in. One more, on any other day, draws your chart."
+          : 'Missed days are fine. They show as gaps, never as bad days.'
+      }
+    >
+      {!hasCheckedIn && <Button label="Check in" onPress={() => navigation.navigate('CheckIn')} />}
+      {longerDayCount && (
+        <Button
+          variant="secondary"
+          label={`See the last ${longerDayCount} days`}
+          onPress={() => setTrendDayCount(store, longerDayCount)}
+        />
+      )}
+    </EmptyState>
+  );
+}
