@@ -38,7 +38,8 @@ export function selectTodayInsight(
   return insights.find(({ kind }) => !dismissedKinds.includes(kind)) ?? null;
 }
 
-function listTodayInsights(checkIns: CheckIn[], currentLocalDate: LocalDate): TodayInsight[] {
+/** The insights about the last 14 days, in priority order. */
+export function listTodayInsights(checkIns: CheckIn[], currentLocalDate: LocalDate): TodayInsight[] {
   return [
     detectSustainedStrain(checkIns, currentLocalDate),
     detectRisingStrain(checkIns, currentLocalDate),
