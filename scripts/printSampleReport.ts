@@ -43,7 +43,10 @@ const longestData: ReportData = {
   },
   recentCheckIns: history.checkIns.map((checkIn) =>
     isInRange(checkIn.localDate, getTrailingRange(CURRENT_LOCAL_DATE, 14))
-      ? buildCheckIn(checkIn.localDate, { strain: checkIn.strain + 45, sittingWeight: 5 })
+      ? buildCheckIn(checkIn.localDate, {
+          strain: Math.min(checkIn.strain + 45, 100),
+          sittingWeight: 5,
+        })
       : checkIn,
   ),
   assessments: [1, 2, 3, 3, 4, 5].map((answer, index) =>

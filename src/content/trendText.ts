@@ -1,7 +1,6 @@
 import type { Dimension } from '@/domain/checkIn';
 import type { TrendSummary } from '@/domain/trend';
 import { STRAIN_BAND_LABELS } from './dimensions';
-import { formatCount } from './formatCount';
 
 /** The name of each dimension in the strain direction, where a higher value is harder. */
 export const DIMENSION_STRAIN_NAMES: Record<Dimension, string> = {
@@ -13,15 +12,15 @@ export const DIMENSION_STRAIN_NAMES: Record<Dimension, string> = {
 };
 
 /** The strain of a day, or the average of a longer range, as a phrase. */
-export function describeStrain({
-  startDate,
-  endDate,
-  averages,
-  checkInCount,
-}: TrendSummary): string {
+export function describeStrain({ startDate, endDate, averages }: TrendSummary): string {
   if (!averages) return 'No check-in';
-  const value = `${averages.strain}, ${STRAIN_BAND_LABELS[averages.band]}`;
-  return startDate === endDate
-    ? `Strain ${value}`
-    : `Average strain ${value}, from ${formatCount(checkInCount, 'check-in')}`;
+  const measure = startDate === endDate ? 'Strain' : 'Average strain';
+  return `${measure} ${averages.strain}, ${STRAIN_BAND_LABELS[averages.band]}`;
+}
+
+export function listDimensionValues({ averages }: TrendSummary, dimensions: Dimension[]): string[] {
+  if (!averages) return [];
+  return dimensions.map(
+    (dimension) => `${DIMENSION_STRAIN_NAMES[dimension]}: ${averages.dimensions[dimension]}`,
+  );
 }

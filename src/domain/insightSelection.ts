@@ -39,7 +39,10 @@ export function selectTodayInsight(
 }
 
 /** The insights about the last 14 days, in priority order. */
-export function listTodayInsights(checkIns: CheckIn[], currentLocalDate: LocalDate): TodayInsight[] {
+export function listTodayInsights(
+  checkIns: CheckIn[],
+  currentLocalDate: LocalDate,
+): TodayInsight[] {
   return [
     detectSustainedStrain(checkIns, currentLocalDate),
     detectRisingStrain(checkIns, currentLocalDate),

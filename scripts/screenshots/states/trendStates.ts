@@ -2,6 +2,8 @@ import type { Driver, ScreenState } from '../ScreenState';
 
 type Step = [name: string | RegExp, role?: Parameters<Driver['pressControl']>[1]];
 
+// The chart is a separate bundle, which Metro builds on the first request.
+const CHART_TIMEOUT_MS = 300_000;
 const OPEN_REPORT: Step = ['Summary for a doctor'];
 
 /** Opens the Trends tab, then presses each control of `steps`. */
@@ -12,9 +14,8 @@ function createTrendState(name: string, scenario: string, ...steps: Step[]): Scr
     async navigateToState({ page, pressControl }) {
       await pressControl('Trends', 'tab');
       for (const step of steps) await pressControl(...step);
-      // The chart is a separate bundle, which Metro builds on the first request.
       const charts = await page.getByRole('img', { name: /^Strain chart/ }).all();
-      for (const chart of charts) await chart.locator('svg').waitFor();
+      for (const chart of charts) await chart.locator('svg').waitFor({ timeout: CHART_TIMEOUT_MS });
     },
   };
 }

@@ -20,21 +20,22 @@ export function buildChartNode(model: ChartModel): SVGVNode {
   try {
     chart.setOption(buildChartOption(model));
     const painter = chart.getZr().painter as SVGPainter;
-    return expandStyles(painter.renderToVNode({ useViewBox: true }));
+    return convertAttributes(painter.renderToVNode({ useViewBox: true }));
   } finally {
     chart.dispose();
   }
 }
 
-/** Replaces each CSS `style` string with attributes, because react-native-svg does not parse it. */
-function expandStyles({ attrs: { style = '', ...attrs }, children, ...node }: SVGVNode): SVGVNode {
+/** react-native-svg supports neither a CSS `style` string nor `xml:space`. */
+function convertAttributes({ attrs, children, ...node }: SVGVNode): SVGVNode {
+  const { style = '', 'xml:space': _xmlSpace, ...supportedAttrs } = attrs;
   const declarations = String(style)
     .split(';')
     .filter(Boolean)
     .map((declaration) => declaration.split(':').map((part) => part.trim()));
   return {
     ...node,
-    attrs: { ...attrs, ...Object.fromEntries(declarations) },
-    children: children?.map(expandStyles),
+    attrs: { ...supportedAttrs, ...Object.fromEntries(declarations) },
+    children: children?.map(convertAttributes),
   };
 }

@@ -42,7 +42,7 @@ export function buildChartOption(model: ChartModel): ChartOption {
         ...labelStyle,
         margin: MARKER_ROW_HEIGHT,
         interval: (index) => axisLabels[index] !== '',
-        formatter: (_endDate, index) => axisLabels.filter(Boolean)[index] ?? '',
+        formatter: (_endDate, index) => axisLabels[index] ?? '',
         alignMinLabel: hasWideBuckets ? 'center' : 'left',
         alignMaxLabel: hasWideBuckets ? 'center' : 'right',
       },

@@ -9,7 +9,7 @@ import { listAxisLabels, listMarkerIndexes, type ChartModel } from './chartModel
 
 /** The screen's margin, then the border and `md` padding of the card. */
 const HORIZONTAL_INSET = SPACING.screen + 1 + SPACING.md;
-const REGULAR_SIZE = { height: 196, fontSize: 13 };
+const REGULAR_SIZE = { height: 192, fontSize: 13 };
 const LARGE_TEXT_SIZE = { height: 260, fontSize: 16 };
 const WEEK_DAY_COUNT = 7;
 const MIN_WIDTH_FOR_WEEKDAYS_EM = 22;

@@ -1,11 +1,15 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StrainChart } from '@/components/chart/StrainChart';
 import { useChartModel } from '@/components/chart/useChartModel';
 import { formatCount } from '@/content/formatCount';
 import type { CompletedAssessment } from '@/domain/assessment';
 import type { Trend } from '@/domain/trend';
+import { useProfile } from '@/state/profile';
 import { Card } from '@/ui/Card';
-import { Caption } from '@/ui/Text';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/layout';
+import { Heading, Text } from '@/ui/Text';
 
 interface ReportPreviewProps {
   trend: Trend;
@@ -15,15 +19,24 @@ interface ReportPreviewProps {
 /** Shows what the report will disclose, before it is shared. */
 export function ReportPreview({ trend, assessments }: ReportPreviewProps): ReactNode {
   const model = useChartModel(trend, assessments, []);
+  const { firstName, recipientType } = useProfile();
   const { checkInCount } = trend.summary;
-  const checkInText = `this chart, the averages of ${formatCount(checkInCount, 'check-in')}, any recent rise`;
-  const assessmentText = assessments.length > 0 ? 'your assessment scores' : null;
-  const contents = [checkInCount > 0 && checkInText, assessmentText].filter(Boolean).join(', ');
+  const items = [
+    checkInCount > 0 && `Chart and averages of ${formatCount(checkInCount, 'check-in')}`,
+    assessments.length > 0 && 'Your assessment scores',
+    (firstName ?? recipientType) !== null && 'Your profile details',
+  ].filter((item) => item !== false);
 
   return (
-    <Card padding="md" gap="sm">
+    <Card padding="md" gap="xs">
+      <Heading variant="captionStrong">{"What's on the page"}</Heading>
       {checkInCount > 0 && <StrainChart model={model} summary={trend.summary} />}
-      <Caption>It shows {contents} and the details in your profile.</Caption>
+      {items.map((item) => (
+        <Row key={item} gap="sm">
+          <Icon icon={Check} color="primary" size={18} />
+          <Text variant="caption">{item}</Text>
+        </Row>
+      ))}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SUBSCALE_NAMES } from '@/content/assessmentLabels';
-import { DIMENSION_STRAIN_NAMES, describeStrain } from '@/content/trendText';
+import { describeStrain, listDimensionValues } from '@/content/trendText';
 import { SUBSCALES, type CompletedAssessment } from '@/domain/assessment';
 import type { CheckIn, Dimension } from '@/domain/checkIn';
 import type { TrendSummary } from '@/domain/trend';
@@ -45,7 +45,7 @@ export function BucketDetails({
   const { colors, isLargeText } = useTheme();
   const { formatDate } = useDateFormat();
   const getBucketLabel = useBucketLabel();
-  const { averages } = bucket;
+  const { checkInCount } = bucket;
   const title = (
     <Heading variant="captionStrong" aria-live="polite">
       {getBucketLabel(bucket)}
@@ -71,13 +71,13 @@ export function BucketDetails({
         <IconButton label="Close details" icon={X} onPress={onClose} />
       </Row>
       {isLargeText && title}
-      {averages && latestCheckIn && (
+      {latestCheckIn && (
         <RecordLink
           title={describeStrain(bucket)}
-          values={dimensions.map(
-            (dimension) => `${DIMENSION_STRAIN_NAMES[dimension]} ${averages.dimensions[dimension]}`,
-          )}
-          linkLabel={bucket.checkInCount === 1 ? 'See this check-in' : 'See these check-ins'}
+          values={listDimensionValues(bucket, dimensions)}
+          linkLabel={
+            checkInCount === 1 ? 'See this check-in' : `See these ${checkInCount} check-ins`
+          }
           onPress={() => navigation.navigate('History', { localDate: latestCheckIn.localDate })}
         />
       )}
@@ -86,7 +86,7 @@ export function BucketDetails({
           key={assessment.id}
           title={`Assessment on ${formatDate(assessment.completedLocalDate, 'shortMonthDay')}`}
           values={SUBSCALES.map(
-            (subscale) => `${SUBSCALE_NAMES[subscale]} ${assessment[`${subscale}Score`]}`,
+            (subscale) => `${SUBSCALE_NAMES[subscale]}: ${assessment[`${subscale}Score`]}`,
           )}
           linkLabel="See the result"
           onPress={() => navigation.navigate('AssessmentResult', { id: assessment.id })}
@@ -114,7 +114,9 @@ function RecordLink({ title, values, linkLabel, onPress }: RecordLinkProps): Rea
     >
       <Column gap="xxs" isFlexible>
         <Text variant="bodyStrong">{title}</Text>
-        {values.length > 0 && <Caption>{values.join(' · ')}</Caption>}
+        {values.map((value) => (
+          <Caption key={value}>{value}</Caption>
+        ))}
         <Text variant="captionStrong" color="primary">
           {linkLabel}
         </Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getBucketX, getPlotBox, getStrainY, type ChartModel } from '@/components/chart/chartModel';
-import { DIMENSION_STRAIN_NAMES, describeStrain } from '@/content/trendText';
+import { describeStrain, listDimensionValues } from '@/content/trendText';
 import type { TrendSummary } from '@/domain/trend';
 import { SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
@@ -50,11 +50,7 @@ export function ChartTouchLayer({
     });
 
   function describeBucket(bucket: TrendSummary): string {
-    const dimensionValues = model.dimensions.flatMap((dimension) =>
-      bucket.averages
-        ? `${DIMENSION_STRAIN_NAMES[dimension]} ${bucket.averages.dimensions[dimension]}`
-        : [],
-    );
+    const dimensionValues = listDimensionValues(bucket, model.dimensions);
     return [getBucketLabel(bucket), describeStrain(bucket), ...dimensionValues].join('. ');
   }
 

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { STRAIN_BAND_STYLES } from '@/components/strainBandStyles';
 import { STRAIN_BAND_LABELS } from '@/content/dimensions';
 import { GUILT_TYPE_NAMES } from '@/content/guiltTypes';
 import type { GuiltType } from '@/domain/thoughtRecord';
 import type { TrendAverages } from '@/domain/trend';
 import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/layout';
 import { Caption, Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
@@ -22,6 +25,7 @@ export function SummaryCard({ averages, checkInCount, guiltTypes }: SummaryCardP
     {
       label: 'Average',
       value: `${averages.strain}`,
+      bandStyle: STRAIN_BAND_STYLES[averages.band],
       description: `Average strain: ${averages.strain}, ${STRAIN_BAND_LABELS[averages.band]}`,
     },
     { label: 'Check-ins', value: `${checkInCount}`, description: `Check-ins: ${checkInCount}` },
@@ -34,9 +38,9 @@ export function SummaryCard({ averages, checkInCount, guiltTypes }: SummaryCardP
   ];
 
   return (
-    <Card padding="md">
+    <Card padding="sm">
       <View style={isLargeText ? styles.column : styles.row}>
-        {figures.map(({ label, value, description, isCompact }, index) => (
+        {figures.map(({ label, value, description, bandStyle, isCompact }, index) => (
           <View
             key={label}
             accessible
@@ -47,9 +51,12 @@ export function SummaryCard({ averages, checkInCount, guiltTypes }: SummaryCardP
               isCompact && styles.shrinkingCell,
             ]}
           >
-            <Text variant={isCompact ? 'captionStrong' : 'heading'} align="center">
-              {value}
-            </Text>
+            <Row gap="xs" justify="center">
+              {bandStyle && <Icon icon={bandStyle.icon} color={bandStyle.tone} size={20} />}
+              <Text variant={isCompact ? 'captionStrong' : 'heading'} align="center">
+                {value}
+              </Text>
+            </Row>
             <Caption align="center">{label}</Caption>
           </View>
         ))}
@@ -59,7 +66,7 @@ export function SummaryCard({ averages, checkInCount, guiltTypes }: SummaryCardP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  row: { flexDirection: 'row' },
   column: { gap: SPACING.md },
   cell: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.sm },
   shrinkingCell: { flexShrink: 1 },

@@ -73,8 +73,8 @@ export function TrendsScreen(): ReactNode {
       />
       {hasChart ? (
         <>
-          <ChartCard {...data} />
           <SummaryCard averages={averages} checkInCount={checkInCount} guiltTypes={guiltTypes} />
+          <ChartCard {...data} />
           {pendingText && <Caption align="center">{pendingText}</Caption>}
         </>
       ) : (
@@ -89,7 +89,11 @@ export function TrendsScreen(): ReactNode {
       )}
       {hasChart && (
         <RowGroup>
-          <ToolRow tool="report" title="Summary for a doctor" description="One page to share or print" />
+          <ToolRow
+            tool="report"
+            title="Summary for a doctor"
+            description="One page to share or print"
+          />
         </RowGroup>
       )}
     </Screen>
