@@ -56,7 +56,7 @@ export function ReportScreen(): ReactNode {
     <Screen header={header} footer={footer}>
       <Column gap="xs">
         <Heading>Summary for a doctor</Heading>
-        <Text color="textSecondary">One page, for when it's hard to say.</Text>
+        <Text color="textSecondary">{"One page, for when it's hard to say."}</Text>
       </Column>
       <SegmentedControl
         label="Range"
