@@ -39,6 +39,17 @@ export function selectCheckInsInRange(
   );
 }
 
+/** The dates of the first and last check-in, or null when there is none. */
+export async function selectCheckInDateRange(executor: SqlExecutor): Promise<DateRange | null> {
+  // SQLite reads only one index entry for min() or max() when it is alone in its SELECT.
+  const [range] = await executor.selectRows<DateRange>(
+    `SELECT (SELECT min(localDate) FROM checkIns) AS startDate,
+            (SELECT max(localDate) FROM checkIns) AS endDate
+     WHERE startDate NOTNULL`,
+  );
+  return range ?? null;
+}
+
 export function upsertCheckIns(executor: SqlExecutor, checkIns: CheckIn[]): Promise<void> {
   return upsertRows(executor, TABLE, checkIns);
 }

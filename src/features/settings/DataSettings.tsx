@@ -4,6 +4,7 @@ import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { getYear } from '@/domain/calendar';
 import { convertTimestampToLocalDate } from '@/domain/localDate';
 import { useStore } from '@/state/AppContext';
 import { useDateFormat } from '@/state/dateFormat';
@@ -11,6 +12,7 @@ import { useDeviceSettings } from '@/state/deviceSettings';
 import { RowGroup } from '@/ui/Card';
 import { Section } from '@/ui/Section';
 import { SettingsLinkRow } from '@/ui/SettingsRow';
+import { AppLockSetting } from './AppLockSetting';
 
 export function DataSettings(): ReactNode {
   const navigation = useNavigation();
@@ -19,6 +21,7 @@ export function DataSettings(): ReactNode {
   return (
     <Section title="Your data stays on this phone">
       <RowGroup>
+        <AppLockSetting />
         <SettingsLinkRow
           icon={FolderHeart}
           label="Your records"
@@ -53,6 +56,6 @@ function useLastExportText(): string {
   if (lastExportStartedAt === null) return 'Not yet';
 
   const exportDate = convertTimestampToLocalDate(lastExportStartedAt, timeZone);
-  const isCurrentYear = exportDate.slice(0, 4) === currentLocalDate.slice(0, 4);
+  const isCurrentYear = getYear(exportDate) === getYear(currentLocalDate);
   return `Last: ${formatDate(exportDate, isCurrentYear ? 'shortMonthDay' : 'shortMonthDayYear')}`;
 }

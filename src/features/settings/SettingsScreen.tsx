@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { TabHeader } from '@/components/TabHeader';
 import { useProfile } from '@/state/profile';
 import { useServices } from '@/state/ServicesContext';
+import { useSubscriptionSummary } from '@/state/subscription/useSubscriptionSummary';
 import { RowGroup } from '@/ui/Card';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const { appInfo } = useServices();
   const { firstName, supportContactName } = useProfile();
+  const subscriptionSummary = useSubscriptionSummary();
 
   return (
     <Screen header={<TabHeader title="Settings" />}>
@@ -41,6 +43,7 @@ export function SettingsScreen(): ReactNode {
           <SettingsLinkRow
             icon={BadgeCheck}
             label="Subscription"
+            value={subscriptionSummary}
             onPress={() => navigation.navigate('Subscription')}
           />
         </RowGroup>
