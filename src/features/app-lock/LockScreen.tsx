@@ -1,6 +1,5 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { CrisisButton } from '@/components/CrisisButton';
 import { FocusedHeading } from '@/components/FocusedHeading';
 import { Button } from '@/ui/Button';
@@ -11,8 +10,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useDoubleTapGuard } from '@/ui/useDoubleTapGuard';
 
-const MIN_HEIGHT_FOR_TALL_HORIZON = 760;
-const TALL_HORIZON_HEIGHT = 400;
+const TALL_HORIZON_HEIGHT = 360;
 
 const LOCKED_TEXT = {
   title: 'Just for you.',
@@ -37,8 +35,7 @@ export function LockScreen({
   onDisable,
   onOpenCrisis,
 }: LockScreenProps): ReactNode {
-  const { isLargeText } = useTheme();
-  const isTallScreen = useWindowDimensions().height >= MIN_HEIGHT_FOR_TALL_HORIZON;
+  const { isLargeText, isSmallScreen } = useTheme();
   const guardDoubleTap = useDoubleTapGuard();
   const { title, description } = hasPasscode ? LOCKED_TEXT : NO_PASSCODE_TEXT;
 
@@ -47,7 +44,7 @@ export function LockScreen({
       contentKey={title}
       header={<HeaderBar trailing={<CrisisButton onPress={onOpenCrisis} />} />}
       hero={
-        !isLargeText && <Horizon visibleHeight={isTallScreen ? TALL_HORIZON_HEIGHT : undefined} />
+        !isLargeText && <Horizon visibleHeight={isSmallScreen ? undefined : TALL_HORIZON_HEIGHT} />
       }
       footer={
         <Button

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { answerCards } from '../../../test/checkInActions';
 import { renderApp } from '../../../test/renderApp';
-import { pressControl } from '../../../test/userActions';
+import { fillField, pressControl } from '../../../test/userActions';
 
 const LOCK_SCREEN_BUTTONS = ['In crisis?', 'Unlock'];
 
@@ -32,12 +32,14 @@ test('after a failed prompt, only the lock screen is visible and accessible', as
   expect(screen.getByText(/Ruth/, { includeHiddenElements: true })).not.toBeVisible();
 });
 
-test('a notification tap leaves the app locked', async () => {
+test('a notification tap opens the check-in only after the unlock', async () => {
   const { fakes, runAndSettle } = await renderApp({ scenario: 'locked' });
 
   await runAndSettle(fakes.notifications.tapNotification);
 
   expect(listAccessibleButtons()).toEqual(LOCK_SCREEN_BUTTONS);
+  await unlockApp(fakes);
+  expect(screen.getByRole('radio', { name: 'Empty' })).toBeVisible();
 });
 
 test('a screen keeps its state under the lock, where Android back cannot reach it', async () => {
@@ -128,16 +130,19 @@ test('a removed passcode turns the lock and the screen protection off', async ()
 test.each([
   ['first-day', true],
   ['app-lock', false],
-])('in the scenario %s, the switch prompts once and sets protection to %s', async (scenario, expected) => {
-  const { fakes } = await renderApp({ scenario });
-  await pressControl('Settings', 'tab');
-  fakes.appLock.promptCount = 0;
+])(
+  'in the scenario %s, the switch prompts once and sets protection to %s',
+  async (scenario, expected) => {
+    const { fakes } = await renderApp({ scenario });
+    await pressControl('Settings', 'tab');
+    fakes.appLock.promptCount = 0;
 
-  await pressControl('App lock', 'switch');
+    await pressControl('App lock', 'switch');
 
-  expect(screen.getByRole('switch', { name: 'App lock', checked: expected })).toBeVisible();
-  expect(fakes.appLock).toMatchObject({ promptCount: 1, isScreenProtected: expected });
-});
+    expect(screen.getByRole('switch', { name: 'App lock', checked: expected })).toBeVisible();
+    expect(fakes.appLock).toMatchObject({ promptCount: 1, isScreenProtected: expected });
+  },
+);
 
 test('without a passcode, the switch stays off and says what to do', async () => {
   await renderApp({ scenario: 'no-passcode' });
@@ -147,4 +152,17 @@ test('without a passcode, the switch stays off and says what to do', async () =>
 
   expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
   expect(screen.getByText(/first set a passcode/)).toBeVisible();
+});
+
+test('Delete all data turns the lock and the screen protection off', async () => {
+  const { fakes, suspendApp } = await renderApp({ scenario: 'app-lock' });
+  await pressControl('Settings', 'tab');
+  await pressControl('Delete all data');
+  await fillField('Type DELETE to confirm', 'DELETE');
+
+  await pressControl('Delete everything');
+  await suspendApp({ hours: 1 });
+
+  expect(fakes.appLock).toMatchObject({ promptCount: 1, isScreenProtected: false });
+  expect(screen.getByRole('button', { name: 'I have a backup' })).toBeVisible();
 });

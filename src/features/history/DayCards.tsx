@@ -13,7 +13,7 @@ import { deleteCheckIn } from '@/state/checkIns/deleteCheckIn';
 import { useDateFormat } from '@/state/dateFormat';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Caption, Heading, Text } from '@/ui/Text';
 
 /** A longer note is set in the body font. */
@@ -44,19 +44,17 @@ export function CheckInCard({ checkIn, onBeforeDelete }: CheckInCardProps): Reac
   }
 
   return (
-    <Column gap="xs">
-      <Card>
-        <Row canWrap justify="space-between" gap="sm">
-          <DayHeading localDate={localDate} caption={`Strain ${strain} out of 100`} />
-          <StrainBandBadge band={band} />
-        </Row>
-        {sittingNote !== null && (
-          <Text variant={sittingNote.length > MAX_QUOTATION_LENGTH ? 'body' : 'heading'}>
-            {`“${sittingNote.trim()}”`}
-          </Text>
-        )}
-        <AnswerList answers={checkIn} />
-      </Card>
+    <Card>
+      <Row canWrap justify="space-between" gap="sm">
+        <DayHeading localDate={localDate} caption={`Strain ${strain} out of 100`} />
+        <StrainBandBadge band={band} />
+      </Row>
+      {sittingNote !== null && (
+        <Text variant={sittingNote.length > MAX_QUOTATION_LENGTH ? 'body' : 'heading'}>
+          {`“${sittingNote.trim()}”`}
+        </Text>
+      )}
+      <AnswerList answers={checkIn} />
       <Row canWrap justify="space-evenly">
         {localDate === currentLocalDate && (
           <Button
@@ -68,7 +66,7 @@ export function CheckInCard({ checkIn, onBeforeDelete }: CheckInCardProps): Reac
         )}
         <Button variant="dangerText" icon={Trash} label="Delete" onPress={confirmDeletion} />
       </Row>
-    </Column>
+    </Card>
   );
 }
 

@@ -32,12 +32,12 @@ interface MonthNavigatorProps {
 /** The month's name between two arrows. When `range` spans several years, the name lists them. */
 export function MonthNavigator({ month, range, onChangeMonth }: MonthNavigatorProps): ReactNode {
   const { formatDate } = useDateFormat();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isSmallScreen } = useTheme();
   const [isYearListOpen, setIsYearListOpen] = useState(false);
   const years = listYears(range);
   const title = formatDate(getDateRangeOfMonth(month).startDate, 'monthYear');
   const heading = (
-    <Heading variant={isLargeText ? 'barTitle' : 'heading'} align="center">
+    <Heading variant={isLargeText || isSmallScreen ? 'barTitle' : 'heading'} align="center">
       {title}
     </Heading>
   );

@@ -1,5 +1,7 @@
-import Sunset from 'lucide-react-native/icons/sunset';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import Flower2 from 'lucide-react-native/icons/flower-2';
 import { useState, type ReactNode } from 'react';
+import { useConfirmDialog } from '@/components/ConfirmDialog';
 import { ProfileFieldset, type ProfileFormValues } from '@/components/ProfileFieldset';
 import { SaveError } from '@/components/SaveError';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -16,9 +18,20 @@ import { Caption } from '@/ui/Text';
 
 /** Saves each change, so that no way of leaving the screen loses one. */
 export function ProfileScreen(): ReactNode {
+  const navigation = useNavigation();
+  const showConfirmDialog = useConfirmDialog();
   const { firstName, recipientType } = useProfile();
   const [values, setValues] = useState({ firstName: firstName ?? '', recipientType });
   const save = useAction(updateProfile);
+
+  usePreventRemove(save.isError, ({ data }) =>
+    showConfirmDialog({
+      title: 'Leave without saving?',
+      message: "Your last changes to your profile couldn't be saved.",
+      confirmLabel: 'Leave',
+      onConfirm: async () => navigation.dispatch(data.action),
+    }),
+  );
 
   function saveValues(nextValues: ProfileFormValues): void {
     setValues(nextValues);
@@ -56,7 +69,7 @@ function CaringEndedSetting(): ReactNode {
     <Section title="If things have changed">
       <RowGroup>
         <SettingsSwitchRow
-          icon={Sunset}
+          icon={Flower2}
           label="Caring has ended"
           isOn={hasCaringEnded}
           onChange={(isOn) => save.mutate({ hasCaringEnded: isOn })}

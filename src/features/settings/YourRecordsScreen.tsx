@@ -31,7 +31,7 @@ export function YourRecordsScreen(): ReactNode {
           icon={PenLine}
           tone="guilt"
           title="Thought records"
-          description="The guilt you have worked through"
+          description="Finished ones and drafts"
           onPress={() => navigation.navigate('ThoughtRecordList')}
         />
         <ListRow
@@ -44,7 +44,7 @@ export function YourRecordsScreen(): ReactNode {
         <ToolRow
           tool="report"
           title="Summary for a doctor"
-          description="One page to take to an appointment"
+          description="One page to print or share"
         />
       </RowGroup>
     </Screen>

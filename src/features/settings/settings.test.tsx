@@ -48,6 +48,18 @@ test('after a failed write, Try again saves the typed name', async () => {
   expect(selectRows('SELECT firstName FROM profile')).toEqual([{ firstName: 'Ann' }]);
 });
 
+test('after a failed write, Back leaves Profile only after a confirmation', async () => {
+  const { fakes } = await openSettings();
+  await pressControl('Profile');
+  fakes.databaseFile.setWritesFailing(true);
+  await fillField(NAME_LABEL, 'Ann');
+  await pressControl('Back');
+
+  await pressControl('Leave');
+
+  expect(screen.getByRole('button', { name: 'Privacy' })).toBeVisible();
+});
+
 test('"Caring has ended" can be undone', async () => {
   const { selectRows } = await openSettings();
   await pressControl('Profile');

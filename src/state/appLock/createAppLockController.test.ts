@@ -1,15 +1,10 @@
 import { subscribe } from 'valtio';
 import { selectDeviceSettings } from '@/database/deviceSettingsRepository';
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { applyScenario } from '../../../dev/scenarios/applyScenario';
-import { createTestDatabaseFile } from '../../../test/createTestDatabaseFile';
-import { startApp } from '../startApp';
+import { startTestApp } from '../../../test/startTestApp';
 import { createAppLockController } from './createAppLockController';
 
 async function startController(scenario = 'app-lock') {
-  const fakes = createFakeServices(createTestDatabaseFile());
-  await applyScenario(scenario, fakes);
-  const context = await startApp(fakes);
+  const { context, fakes } = await startTestApp(scenario);
   const controller = createAppLockController(context);
 
   return {

@@ -2,10 +2,8 @@ import { replaceCheckInDraft } from '@/database/checkInDraftRepository';
 import { createCheckInDraft } from '@/domain/checkInDraft';
 import { buildCheckIn, buildTimestamp } from '../../../dev/builders';
 import { parseDateTime } from '../../../dev/fakes/createFakeClock';
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { applyScenario } from '../../../dev/scenarios/applyScenario';
 import { seedRecords } from '../../../dev/scenarios/seed';
-import { createTestDatabaseFile } from '../../../test/createTestDatabaseFile';
+import { startTestApp } from '../../../test/startTestApp';
 import { startApp } from '../startApp';
 import { deleteCheckIn } from './deleteCheckIn';
 
@@ -14,8 +12,6 @@ const TODAY = '2027-01-14';
 
 /** Both dates have a check-in and a rest permission. A draft edits the one of `draftDate`. */
 async function startWithCheckIns(draftDate = TODAY) {
-  const file = createTestDatabaseFile();
-  const fakes = createFakeServices(file);
   const checkIns = [YESTERDAY, TODAY].map((date) => buildCheckIn(date, { sittingNote: 'Tired' }));
   const restPermissions = checkIns.map(({ localDate }) => ({
     id: `rest-${localDate}`,
@@ -24,17 +20,17 @@ async function startWithCheckIns(draftDate = TODAY) {
     response: 'accepted',
     createdAt: buildTimestamp(localDate),
   }));
-  await applyScenario(async (seedContext) => {
+  const { context, fakes, selectRows } = await startTestApp(async (seedContext) => {
     await seedRecords(seedContext, { checkIns, restPermissions });
     const draft = createCheckInDraft(checkIns[0], parseDateTime(`${draftDate}T08:00`));
     await replaceCheckInDraft(seedContext.database, { ...draft, energy: 1 });
-  }, fakes);
+  });
 
   return {
     fakes,
-    context: await startApp(fakes),
+    context,
     selectDates: (tableName) =>
-      file.selectRows(`SELECT localDate FROM ${tableName}`).map((row) => row.localDate),
+      selectRows(`SELECT localDate FROM ${tableName}`).map((row) => row.localDate),
   };
 }
 
