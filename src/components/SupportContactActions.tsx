@@ -5,57 +5,68 @@ import { normalizePhoneNumber, parsePhoneNumber } from '@/domain/phoneNumber';
 import { useProfile } from '@/state/profile';
 import { useServices } from '@/state/ServicesContext';
 import { Button } from '@/ui/Button';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { Caption, Text } from '@/ui/Text';
+import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 
 const MAX_BUTTON_NAME_LENGTH = 16;
 
+const ACTIONS = [
+  { scheme: 'tel', label: 'Call', icon: Phone, variant: 'primary' },
+  { scheme: 'sms', label: 'Text', icon: MessageCircle, variant: 'secondary' },
+] as const;
+
 /** Call and Text for a screen's footer. Needs no navigator, and renders nothing without a contact. */
 export function SupportContactActions(): ReactNode {
   const { system } = useServices();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isSmallScreen } = useTheme();
   const { supportContactName: name, supportContactPhone: phoneNumber } = useProfile();
   const [hasOpenFailed, setHasOpenFailed] = useState(false);
   if (name === null || phoneNumber === null) return null;
 
   // An imported profile can hold any text as the number.
   const dialableNumber = parsePhoneNumber(phoneNumber);
-  const isNameInButtons =
-    dialableNumber !== null && !isLargeText && name.length <= MAX_BUTTON_NAME_LENGTH;
-  const labelSuffix = isNameInButtons ? ` ${name}` : '';
+  // In these cases two stacked buttons would hide the emergency guidance above them.
+  const isCompact = isLargeText || isSmallScreen || name.length > MAX_BUTTON_NAME_LENGTH;
 
-  function openUrl(url: string): void {
-    setHasOpenFailed(false);
-    system.openUrl(url).catch(() => setHasOpenFailed(true));
+  function renderButton({ scheme, label, icon, variant }: (typeof ACTIONS)[number]): ReactNode {
+    function openUrl(): void {
+      setHasOpenFailed(false);
+      system.openUrl(`${scheme}:${dialableNumber}`).catch(() => setHasOpenFailed(true));
+    }
+
+    return (
+      <Column key={scheme} isFlexible={isCompact}>
+        <Button
+          variant={variant}
+          icon={isLargeText ? undefined : icon}
+          label={isCompact ? label : `${label} ${name}`}
+          onPress={openUrl}
+        />
+      </Column>
+    );
   }
+
+  const ButtonGroup = isCompact ? Row : Column;
 
   return (
     <>
       <Column gap="none">
-        {!isNameInButtons && <Caption align="center">{name}</Caption>}
-        <Text selectable variant="bodyStrong" align="center">
+        {(isCompact || dialableNumber === null) && (
+          <Text variant="barLabel" color="textSecondary" align="center">
+            {name}
+          </Text>
+        )}
+        <Text selectable variant="barTitle" align="center">
           {normalizePhoneNumber(phoneNumber)}
         </Text>
       </Column>
       {hasOpenFailed && <Notice kind="info" message="You can dial this number from any phone." />}
       {dialableNumber === null ? (
-        <Notice kind="info" message="The app can't dial this number as it is written." />
+        <Notice kind="info" message="The app can't dial this as it is written." />
       ) : (
-        <>
-          <Button
-            icon={Phone}
-            label={`Call${labelSuffix}`}
-            onPress={() => openUrl(`tel:${dialableNumber}`)}
-          />
-          <Button
-            variant="secondary"
-            icon={MessageCircle}
-            label={`Text${labelSuffix}`}
-            onPress={() => openUrl(`sms:${dialableNumber}`)}
-          />
-        </>
+        <ButtonGroup gap="sm">{ACTIONS.map(renderButton)}</ButtonGroup>
       )}
     </>
   );

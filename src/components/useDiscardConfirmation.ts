@@ -1,0 +1,21 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useConfirmDialog } from './ConfirmDialog';
+
+/** While `hasChanges`, any exit from the screen asks first, unless `shouldSkipDialog()` is true. */
+export function useDiscardConfirmation(
+  hasChanges: boolean,
+  shouldSkipDialog?: () => boolean,
+): void {
+  const navigation = useNavigation();
+  const showConfirmDialog = useConfirmDialog();
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (shouldSkipDialog?.()) return navigation.dispatch(data.action);
+    showConfirmDialog({
+      title: 'Leave this screen?',
+      message: "The changes you made won't be kept.",
+      confirmLabel: 'Discard changes',
+      onConfirm: async () => navigation.dispatch(data.action),
+    });
+  });
+}
