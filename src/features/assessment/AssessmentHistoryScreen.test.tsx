@@ -1,0 +1,120 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ASSESSMENT_PAGE_SIZE } from '@/state/assessments/assessmentQueries';
+import { buildAssessment } from '../../../dev/builders';
+import { createAssessmentScenario } from '../../../dev/scenarios/assessmentScenarios';
+import { openAssessmentHistory } from '../../../test/assessmentActions';
+import { renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl } from '../../../test/userActions';
+
+const LATEST_RESULT = /^December \d+, 2026/;
+
+async function openHistory(scenario) {
+  const app = await renderApp({ scenario });
+  await openAssessmentHistory();
+  return app;
+}
+
+describe('history', () => {
+  test('the empty state leads to the introduction', async () => {
+    await openHistory('first-day');
+
+    await pressControl('Take the assessment');
+
+    expect(screen.getByText('Think of the last 30 days')).toBeOnTheScreen();
+  });
+
+  test("a row states each subscale's change", async () => {
+    await openHistory('assessment-history');
+
+    expect(screen.getByRole('button', { name: LATEST_RESULT })).toHaveAccessibleName(
+      /43, High, No change.*34, Moderate, Up 5.*21, Low, Down 4/,
+    );
+  });
+
+  test('the chart has a text equivalent', async () => {
+    await openHistory('assessment-history');
+
+    expect(screen.getByRole('img', { name: 'Burnout, oldest first: 20, 26, 31, 29, 34' })).toBeOnTheScreen();
+  });
+
+  test('results of different instruments are not compared', async () => {
+    await openHistory('assessment-retake');
+
+    expect(screen.getByText(/Different wording/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Up|Down) \d|Over time/)).not.toBeOnTheScreen();
+  });
+
+  test('with 120 results, opening the list reads one page', async () => {
+    const { fakes } = await renderApp({
+      scenario: createAssessmentScenario((getPastDate) =>
+        Array.from({ length: 120 }, (_, index) => buildAssessment(getPastDate(30 * index))),
+      ),
+    });
+    await pressControl('Tools', 'tab');
+    fakes.databaseFile.readRowCount = 0;
+
+    await pressControl('Past results');
+
+    expect(fakes.databaseFile.readRowCount).toBe(ASSESSMENT_PAGE_SIZE);
+  });
+});
+
+describe('result', () => {
+  async function openLatestResult() {
+    const app = await openHistory('assessment-history');
+    await pressControl(LATEST_RESULT);
+    return app;
+  }
+
+  test('shows the change since the previous result', async () => {
+    await openLatestResult();
+
+    expect(screen.getByText('Up 5 since Nov 29, 2026')).toBeOnTheScreen();
+  });
+
+  test('has the crisis link', async () => {
+    await openLatestResult();
+
+    expect(screen.getByRole('button', { name: 'In crisis?' })).toBeOnTheScreen();
+  });
+
+  test('"What might help" offers only the tools that fit the scores', async () => {
+    await openLatestResult();
+
+    await pressControl('What might help');
+
+    expect(screen.getByRole('button', { name: 'Bring it on paper' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Ask for help' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Breathe' })).not.toBeOnTheScreen();
+  });
+
+  test('a row of "What might help" opens its tool', async () => {
+    await openLatestResult();
+    await pressControl('What might help');
+
+    await pressControl('Rest');
+
+    expect(screen.getByText('REST_TEXT')).toBeOnTheScreen();
+  });
+
+  test('deleting returns to the history without that result', async () => {
+    await openLatestResult();
+
+    await pressControl('Delete this result');
+    await pressControl('Delete');
+
+    expect(screen.getByText(/^4 results since/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: LATEST_RESULT })).not.toBeOnTheScreen();
+  });
+
+  test('a failed delete shows the error and keeps the result', async () => {
+    const { fakes, selectRows } = await openLatestResult();
+    fakes.databaseFile.setWritesFailing(true);
+
+    await pressControl('Delete this result');
+    await pressControl('Delete');
+
+    expect(screen.getByText("Couldn't save. Try again.")).toBeOnTheScreen();
+    expect(selectRows('SELECT id FROM assessments')).toHaveLength(5);
+  });
+});
