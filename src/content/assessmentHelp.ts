@@ -3,34 +3,34 @@ import type { AssessmentConcern } from '@/domain/assessmentFindings';
 interface ConcernAdvice {
   title: string;
   body: string;
-  /** The title of the row that opens the concern's tool. */
-  toolTitle: string;
+  /** The description of the row that opens the concern's tool. */
+  toolDescription: string;
 }
 
 export const CONCERN_ADVICE: Record<AssessmentConcern, ConcernAdvice> = {
   sustainedStrain: {
     title: 'Tell your own doctor',
     body: 'You could start with: "Caring for someone has been affecting my own health." Ask about counseling, and about respite care, where someone else takes over for a while.',
-    toolTitle: 'Bring it on paper',
+    toolDescription: 'One page to take with you',
   },
   burnout: {
     title: 'Hand over one thing',
     body: 'Trying harder does not ease burnout. Carrying less can. People find it easier to say yes to one clear job, like a meal or an hour of cover.',
-    toolTitle: 'Ask for help',
+    toolDescription: 'The message is already written',
   },
   traumaticStress: {
     title: 'Let your body stand down',
     body: 'After so much listening for trouble, your body can stay braced even when all is quiet. A longer breath out is one way to tell it that this minute is safe.',
-    toolTitle: 'Breathe',
+    toolDescription: 'Right where you are',
   },
   lowSatisfaction: {
     title: 'Give yourself some credit',
     body: 'Much of what you do goes unseen, even by you. You do not have to enjoy caring for it to count.',
-    toolTitle: 'Be kind to yourself',
+    toolDescription: 'Three short steps',
   },
   energy: {
     title: 'Keep a little time for you',
     body: 'You do not have to earn a break, or be at your limit to take one. A few minutes count.',
-    toolTitle: 'Rest',
+    toolDescription: "Even if you can't get away",
   },
 };

@@ -3,10 +3,18 @@ import { buildScoredAssessment } from '../../dev/assessmentBuilders';
 import { describeScoreChange, getAssessmentHeadline, SCORE_EXPLANATIONS } from './assessmentResult';
 
 test('each combination of satisfaction band and fatigue pattern has its own headline', () => {
-  const fatigueScores = [[15, 15], [28, 28], [40, 15], [15, 40], [40, 40]];
+  const fatigueScores = [
+    [15, 15],
+    [28, 28],
+    [40, 15],
+    [15, 40],
+    [40, 40],
+  ];
 
   const headlines = [15, 30, 45].flatMap((cs) =>
-    fatigueScores.map(([bo, sts]) => getAssessmentHeadline(buildScoredAssessment('2027-01-14', { cs, bo, sts }))),
+    fatigueScores.map(([bo, sts]) =>
+      getAssessmentHeadline(buildScoredAssessment('2027-01-14', { cs, bo, sts })),
+    ),
   );
 
   expect(new Set(headlines).size).toBe(15);
@@ -15,7 +23,9 @@ test('each combination of satisfaction band and fatigue pattern has its own head
 test.each(['bo', 'sts'])('the %s explanation suggests a doctor from a score of 32', (subscale) => {
   const scores = [10, 31, 32, 41, 42, 50];
 
-  const doctorScores = scores.filter((score) => SCORE_EXPLANATIONS[subscale][getScoreLevel(score)].includes('doctor'));
+  const doctorScores = scores.filter((score) =>
+    SCORE_EXPLANATIONS[subscale][getScoreLevel(score)].includes('doctor'),
+  );
 
   expect(doctorScores).toEqual([32, 41, 42, 50]);
 });

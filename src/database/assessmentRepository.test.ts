@@ -18,10 +18,15 @@ async function openSeededDatabase(assessments) {
 }
 
 test('a range includes both end dates, oldest first, and no draft', async () => {
-  const assessments = ['2027-01-04', '2027-01-05', '2027-01-14', '2027-01-15'].map((date) => buildAssessment(date));
+  const assessments = ['2027-01-04', '2027-01-05', '2027-01-14', '2027-01-15'].map((date) =>
+    buildAssessment(date),
+  );
   const database = await openSeededDatabase([DRAFT, ...assessments].reverse());
 
-  const selected = await selectCompletedAssessmentsInRange(database, { startDate: '2027-01-05', endDate: '2027-01-14' });
+  const selected = await selectCompletedAssessmentsInRange(database, {
+    startDate: '2027-01-05',
+    endDate: '2027-01-14',
+  });
 
   expect(selected).toEqual(assessments.slice(1, 3));
 });
@@ -38,14 +43,26 @@ test('previous is the latest earlier assessment with the same instrumentId', asy
 
   const { previous } = await selectAssessmentResult(database, 'selected');
 
-  expect(previous).toEqual({ completedLocalDate: '2026-10-01', csScore: 21, boScore: 22, stsScore: 23 });
+  expect(previous).toEqual({
+    completedLocalDate: '2026-10-01',
+    csScore: 21,
+    boScore: 22,
+    stsScore: 23,
+  });
 });
 
 test('previous is null for the first assessment of an instrumentId', async () => {
   const assessment = buildAssessment('2027-01-01');
-  const database = await openSeededDatabase([DRAFT, buildAssessment('2026-12-01', { instrumentId: 'other' }), assessment]);
+  const database = await openSeededDatabase([
+    DRAFT,
+    buildAssessment('2026-12-01', { instrumentId: 'other' }),
+    assessment,
+  ]);
 
-  expect(await selectAssessmentResult(database, assessment.id)).toEqual({ assessment, previous: null });
+  expect(await selectAssessmentResult(database, assessment.id)).toEqual({
+    assessment,
+    previous: null,
+  });
 });
 
 test('a draft has no result', async () => {
@@ -61,16 +78,23 @@ test('pages return each result once when completedAt values are equal', async ()
   const firstPage = await selectAssessmentResults(database, 2, null);
   const secondPage = await selectAssessmentResults(database, 2, firstPage[1].assessment);
 
-  expect([...firstPage, ...secondPage].map(({ assessment }) => assessment.id)).toEqual(['c', 'b', 'a']);
+  expect([...firstPage, ...secondPage].map(({ assessment }) => assessment.id)).toEqual([
+    'c',
+    'b',
+    'a',
+  ]);
 });
 
-test.each([null, buildAssessment('2027-01-01')])('page query %# needs no table scan and no sort', async (cursor) => {
-  const database = await openSeededDatabase([]);
-  const selectRows = jest.spyOn(database, 'selectRows');
-  await selectAssessmentResults(database, 20, cursor);
-  const [sql, parameters] = selectRows.mock.calls[0];
+test.each([null, buildAssessment('2027-01-01')])(
+  'page query %# needs no table scan and no sort',
+  async (cursor) => {
+    const database = await openSeededDatabase([]);
+    const selectRows = jest.spyOn(database, 'selectRows');
+    await selectAssessmentResults(database, 20, cursor);
+    const [sql, parameters] = selectRows.mock.calls[0];
 
-  const plan = await database.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+    const plan = await database.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters);
 
-  expect(JSON.stringify(plan)).not.toMatch(/SCAN|TEMP B-TREE/);
-});
+    expect(JSON.stringify(plan)).not.toMatch(/SCAN|TEMP B-TREE/);
+  },
+);

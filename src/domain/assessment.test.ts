@@ -51,7 +51,10 @@ test.each([
 });
 
 test('keeps every score between 10 and 50', () => {
-  const answersArbitrary = fc.array(fc.integer({ min: 1, max: 5 }), { minLength: 30, maxLength: 30 });
+  const answersArbitrary = fc.array(fc.integer({ min: 1, max: 5 }), {
+    minLength: 30,
+    maxLength: 30,
+  });
 
   fc.assert(
     fc.property(answersArbitrary, (answers) => {

@@ -20,7 +20,9 @@ test.each([
   [[0, 5], 6],
   [[29], 29],
 ])('with answers at indexes %j, the resume index is %i', (answeredIndexes, expectedIndex) => {
-  const answers = DRAFT.answers.map((answer, index) => (answeredIndexes.includes(index) ? 3 : answer));
+  const answers = DRAFT.answers.map((answer, index) =>
+    answeredIndexes.includes(index) ? 3 : answer,
+  );
 
   expect(getResumeIndex(answers)).toBe(expectedIndex);
 });

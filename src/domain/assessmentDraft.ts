@@ -31,8 +31,8 @@ export function countAnswers(answers: number[]): number {
   return answers.filter((answer) => answer !== UNANSWERED).length;
 }
 
-export function findUnansweredIndex(answers: number[]): number | null {
-  const itemIndex = answers.indexOf(UNANSWERED);
+export function findUnansweredIndex(answers: number[], startIndex = 0): number | null {
+  const itemIndex = answers.indexOf(UNANSWERED, startIndex);
   return itemIndex === -1 ? null : itemIndex;
 }
 

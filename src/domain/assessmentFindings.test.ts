@@ -1,5 +1,10 @@
 import { buildScoredAssessment } from '../../dev/assessmentBuilders';
-import { getFatiguePattern, getScoreLevel, isRetakeDue, listAssessmentConcerns } from './assessmentFindings';
+import {
+  getFatiguePattern,
+  getScoreLevel,
+  isRetakeDue,
+  listAssessmentConcerns,
+} from './assessmentFindings';
 
 function buildScores(cs, bo, sts) {
   return buildScoredAssessment('2027-01-14', { cs, bo, sts });

@@ -25,6 +25,13 @@ test('check 7: answering 3 on every card scores 30 and moderate in each subscale
 
   expect(screen.getAllByText('Moderate · 30')).toHaveLength(3);
   expect(selectRows('SELECT * FROM assessments')).toMatchObject([
-    { csScore: 30, boScore: 30, stsScore: 30, csBand: 'moderate', boBand: 'moderate', stsBand: 'moderate' },
+    {
+      csScore: 30,
+      boScore: 30,
+      stsScore: 30,
+      csBand: 'moderate',
+      boBand: 'moderate',
+      stsBand: 'moderate',
+    },
   ]);
 });

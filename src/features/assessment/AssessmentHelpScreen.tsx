@@ -6,6 +6,7 @@ import { FocusedHeading } from '@/components/FocusedHeading';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ToolRow } from '@/components/ToolRow';
 import { CONCERN_ADVICE } from '@/content/assessmentHelp';
+import { TOOL_ACTION_LABELS } from '@/content/tools';
 import { listAssessmentConcerns, type AssessmentConcern } from '@/domain/assessmentFindings';
 import { chooseTool } from '@/domain/tool';
 import { useAssessmentResult } from '@/state/assessments/assessmentQueries';
@@ -32,7 +33,7 @@ export function AssessmentHelpScreen({ route }: StaticScreenProps<{ id: string }
         <FocusedHeading>What might help</FocusedHeading>
         <Text color="textSecondary">
           {concerns.length > 1
-            ? 'These fit your answers. One is plenty for today.'
+            ? 'These fit your answers. One is plenty.'
             : 'Nothing in your answers stands out. This can help keep it that way.'}
         </Text>
       </Column>
@@ -45,7 +46,8 @@ export function AssessmentHelpScreen({ route }: StaticScreenProps<{ id: string }
 
 function AdviceCard({ concern }: { concern: AssessmentConcern }): ReactNode {
   const hasAccess = useHasAccess();
-  const { title, body, toolTitle } = CONCERN_ADVICE[concern];
+  const { title, body, toolDescription } = CONCERN_ADVICE[concern];
+  const tool = chooseTool(concern, hasAccess);
 
   return (
     <RowGroup>
@@ -53,7 +55,7 @@ function AdviceCard({ concern }: { concern: AssessmentConcern }): ReactNode {
         <Heading variant="heading">{title}</Heading>
         <Caption>{body}</Caption>
       </View>
-      <ToolRow tool={chooseTool(concern, hasAccess)} title={toolTitle} />
+      <ToolRow tool={tool} title={TOOL_ACTION_LABELS[tool]} description={toolDescription} />
     </RowGroup>
   );
 }

@@ -1,10 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TOOL_ACTION_LABELS } from '@/content/tools';
 import { ASSESSMENT_PAGE_SIZE } from '@/state/assessments/assessmentQueries';
 import { buildAssessment } from '../../../dev/builders';
 import { createAssessmentScenario } from '../../../dev/scenarios/assessmentScenarios';
 import { openAssessmentHistory } from '../../../test/assessmentActions';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime, pressControl } from '../../../test/userActions';
+
+// Jest has no layout. With zero sizes, FlashList reaches its end at once and loads every page.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 200 }),
+}));
 
 const LATEST_RESULT = /^December \d+, 2026/;
 
@@ -34,7 +43,9 @@ describe('history', () => {
   test('the chart has a text equivalent', async () => {
     await openHistory('assessment-history');
 
-    expect(screen.getByRole('img', { name: 'Burnout, oldest first: 20, 26, 31, 29, 34' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', { name: 'Burnout, oldest first: 20, 26, 31, 29, 34' }),
+    ).toBeOnTheScreen();
   });
 
   test('results of different instruments are not compared', async () => {
@@ -44,7 +55,7 @@ describe('history', () => {
     expect(screen.queryByText(/^(Up|Down) \d|Over time/)).not.toBeOnTheScreen();
   });
 
-  test('with 120 results, opening the list reads one page', async () => {
+  async function openLongHistory() {
     const { fakes } = await renderApp({
       scenario: createAssessmentScenario((getPastDate) =>
         Array.from({ length: 120 }, (_, index) => buildAssessment(getPastDate(30 * index))),
@@ -55,7 +66,28 @@ describe('history', () => {
 
     await pressControl('Past results');
 
-    expect(fakes.databaseFile.readRowCount).toBe(ASSESSMENT_PAGE_SIZE);
+    return fakes.databaseFile;
+  }
+
+  test('with 120 results, opening the list reads one page', async () => {
+    const databaseFile = await openLongHistory();
+
+    expect(databaseFile.readRowCount).toBe(ASSESSMENT_PAGE_SIZE);
+  });
+
+  test('scrolling to the end reads the next page', async () => {
+    const databaseFile = await openLongHistory();
+
+    await fireEvent.scroll(screen.getByText('Over time'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 3200 },
+        contentSize: { width: 390, height: 4000 },
+        layoutMeasurement: { width: 390, height: 800 },
+      },
+    });
+    await advanceTime(100);
+
+    expect(databaseFile.readRowCount).toBe(2 * ASSESSMENT_PAGE_SIZE);
   });
 });
 
@@ -83,18 +115,20 @@ describe('result', () => {
 
     await pressControl('What might help');
 
-    expect(screen.getByRole('button', { name: 'Bring it on paper' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Ask for help' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Breathe' })).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: TOOL_ACTION_LABELS.report })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: TOOL_ACTION_LABELS.helpRequest })).toBeOnTheScreen();
+    expect(
+      screen.queryByRole('button', { name: TOOL_ACTION_LABELS.breathing }),
+    ).not.toBeOnTheScreen();
   });
 
   test('a row of "What might help" opens its tool', async () => {
     await openLatestResult();
     await pressControl('What might help');
 
-    await pressControl('Rest');
+    await pressControl(TOOL_ACTION_LABELS.rest);
 
-    expect(screen.getByText('REST_TEXT')).toBeOnTheScreen();
+    expect(screen.getByText('A few minutes, just for you.')).toBeOnTheScreen();
   });
 
   test('deleting returns to the history without that result', async () => {

@@ -55,7 +55,7 @@ export function AssessmentHistoryScreen(): ReactNode {
           {status.shouldSuggestRetake && (
             <Card tone="support">
               <Text>{RETAKE_SUGGESTION}</Text>
-              <Button label="Take it again" onPress={openIntro} />
+              <Button label="Start a new one" onPress={openIntro} />
             </Card>
           )}
           <HistoryChart results={results} />

@@ -23,6 +23,9 @@ import { Screen } from '@/ui/Screen';
 import { Caption, Text } from '@/ui/Text';
 import { SceneBanner } from './SceneBanner';
 
+const RECENT_DRAFT_NOTE = 'Pick up where you left off.';
+const STALE_DRAFT_NOTE = 'You began a week or more ago, so you may want to start again.';
+
 export function AssessmentIntroScreen(): ReactNode {
   const navigation = useNavigation();
   const showConfirmDialog = useConfirmDialog();
@@ -49,7 +52,7 @@ export function AssessmentIntroScreen(): ReactNode {
 
   const footer = resumableDraft ? (
     <>
-      <Button label={`Continue, ${describeDraftProgress(resumableDraft)}`} onPress={openCards} />
+      <Button label="Continue" onPress={openCards} />
       <Button variant="text" label="Start again" onPress={() => confirmRestart(resumableDraft)} />
     </>
   ) : (
@@ -58,10 +61,10 @@ export function AssessmentIntroScreen(): ReactNode {
 
   return (
     <Screen header={header} footer={footer}>
-      {draftState === 'stale' && (
+      {resumableDraft && (
         <Notice
           kind="info"
-          message="You began this a week or more ago. If things have changed since, you can start again."
+          message={`${describeDraftProgress(resumableDraft)}. ${draftState === 'stale' ? STALE_DRAFT_NOTE : RECENT_DRAFT_NOTE}`}
         />
       )}
       {draftState === 'incompatible' && (
@@ -72,9 +75,10 @@ export function AssessmentIntroScreen(): ReactNode {
       )}
       <SceneBanner treeCount={3} />
       <Column gap="xs">
-        <FocusedHeading>How is caring affecting you?</FocusedHeading>
+        <FocusedHeading>Name what you carry</FocusedHeading>
         <Text color="textSecondary">
-          Compassion fatigue is the wear that comes from caring for someone. Naming it can help.
+          Compassion fatigue is the wear that comes from caring for someone. See how much of it fits
+          you.
         </Text>
       </Column>
       <RowGroup>
@@ -94,7 +98,7 @@ export function AssessmentIntroScreen(): ReactNode {
           icon={Compass}
           tone="support"
           title="Three scores, in plain words"
-          description="What caring gives you, and what it takes."
+          description="What caring gives, and what it takes."
         />
       </RowGroup>
       <Caption>{INSTRUMENT.attribution}</Caption>

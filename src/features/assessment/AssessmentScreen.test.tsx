@@ -61,6 +61,16 @@ describe('cards', () => {
 
     expect(screen.getByText('21 of 30 · Needs an answer')).toBeOnTheScreen();
   });
+
+  test('the last missing answer makes Finish available on that card', async () => {
+    await openAssessment('assessment-skipped-item');
+    await pressControl('Finish');
+
+    await pressControl('Often', 'radio');
+
+    expectCard(12);
+    expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+  });
 });
 
 describe('drafts', () => {
@@ -99,7 +109,7 @@ describe('drafts', () => {
   test('a stale draft can be continued', async () => {
     await openAssessment('assessment-stale-draft');
 
-    await pressControl(/^Continue/);
+    await pressControl('Continue');
 
     expectCard(12);
   });
@@ -120,7 +130,9 @@ describe('drafts', () => {
     await pressControl('Begin');
     await pressControl('Never', 'radio');
 
-    expect(selectRows('SELECT instrumentId FROM assessments')).toEqual([{ instrumentId: INSTRUMENT.instrumentId }]);
+    expect(selectRows('SELECT instrumentId FROM assessments')).toEqual([
+      { instrumentId: INSTRUMENT.instrumentId },
+    ]);
     expect(readAnswers()).toEqual([1, ...Array(29).fill(0)]);
   });
 });

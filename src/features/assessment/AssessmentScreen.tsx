@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useConfirmDialog } from '@/components/ConfirmDialog';
 import { SaveError } from '@/components/SaveError';
 import { StepScreen } from '@/components/StepScreen';
-import { formatCount } from '@/content/formatCount';
+import { describeUnansweredCount } from '@/content/assessmentStatus';
 import { INSTRUMENT } from '@/content/instrument';
 import { ASSESSMENT_ITEM_COUNT, UNANSWERED, type DraftAssessment } from '@/domain/assessment';
 import {
@@ -43,7 +43,8 @@ function AssessmentForm({ storedDraft }: { storedDraft: DraftAssessment | null }
   const isAnswered = answers[itemIndex] !== UNANSWERED;
   const isLastItem = itemIndex === LAST_ITEM_INDEX;
   const unansweredCount = ASSESSMENT_ITEM_COUNT - countAnswers(answers);
-  const hasFinishButton = isLastItem || wasFinishBlocked || unansweredCount === 0;
+  const hasFinishButton = isLastItem || unansweredCount === 0;
+  const isHighlighted = wasFinishBlocked && !isAnswered;
 
   usePreventRemove(form.hasUnsavedAnswers, ({ data }) =>
     form.retrySave({
@@ -58,10 +59,16 @@ function AssessmentForm({ storedDraft }: { storedDraft: DraftAssessment | null }
     }),
   );
 
+  /** After a blocked Finish, the sequence omits the answered cards except the last one. */
+  function getNextIndex(): number {
+    if (!wasFinishBlocked || unansweredCount === 0) return itemIndex + 1;
+    return findUnansweredIndex(answers, itemIndex + 1) ?? LAST_ITEM_INDEX;
+  }
+
   function answerItem(answer: number): void {
-    const nextAnswers = form.setAnswer(itemIndex, answer);
-    if (wasFinishBlocked) scheduleItemIndex(findUnansweredIndex(nextAnswers) ?? itemIndex);
-    else if (!isLastItem) scheduleItemIndex(itemIndex + 1);
+    form.setAnswer(itemIndex, answer);
+    const isLastMissingAnswer = !isAnswered && unansweredCount === 1;
+    if (!isLastItem && !isLastMissingAnswer) scheduleItemIndex(getNextIndex());
   }
 
   function finishAssessment(): void {
@@ -79,16 +86,6 @@ function AssessmentForm({ storedDraft }: { storedDraft: DraftAssessment | null }
   const footer = (form.hasWriteError || hasFinishButton) && (
     <>
       <SaveError isVisible={form.hasWriteError} />
-      {wasFinishBlocked && (
-        <Notice
-          kind="info"
-          message={
-            unansweredCount > 0
-              ? `${formatCount(unansweredCount, 'statement')} left to answer before you finish.`
-              : "That's all of them. You can finish now."
-          }
-        />
-      )}
       {hasFinishButton && (
         <Button label="Finish" onPress={() => guardDoubleTap(finishAssessment)} />
       )}
@@ -102,25 +99,28 @@ function AssessmentForm({ storedDraft }: { storedDraft: DraftAssessment | null }
       onPreviousStep={() => setItemIndex(itemIndex - 1)}
       footer={footer}
     >
-      <StatementCard
-        itemIndex={itemIndex}
-        statement={statement}
-        isHighlighted={wasFinishBlocked && !isAnswered}
-      />
+      <StatementCard itemIndex={itemIndex} statement={statement} isHighlighted={isHighlighted} />
       <RadioGroup
         label={statement}
         options={ANSWER_OPTIONS}
         value={answers[itemIndex] ?? null}
         onChange={(answer) => guardDoubleTap(() => answerItem(answer))}
       />
+      {wasFinishBlocked && (
+        <Notice kind="info" message={describeUnansweredCount(unansweredCount)} />
+      )}
       <Spacer />
       {!isLastItem && (
         <Row justify="space-between" canWrap>
-          <Button variant="text" label="Pause and finish later" onPress={navigation.goBack} />
+          <Button
+            variant="text"
+            label="Pause and finish later"
+            onPress={() => guardDoubleTap(navigation.goBack)}
+          />
           <Button
             variant="text"
             label={isAnswered ? 'Next' : 'Skip'}
-            onPress={() => guardDoubleTap(() => setItemIndex(itemIndex + 1))}
+            onPress={() => guardDoubleTap(() => setItemIndex(getNextIndex()))}
           />
         </Row>
       )}

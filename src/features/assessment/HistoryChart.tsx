@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { SUBSCALE_NAMES } from '@/content/assessmentLabels';
-import { describeScoreChange } from '@/content/assessmentResult';
+
 import { SUBSCALES, type AssessmentResult } from '@/domain/assessment';
 import { useDateFormat } from '@/state/dateFormat';
 import { Card } from '@/ui/Card';
@@ -42,7 +42,7 @@ export function HistoryChart({ results }: { results: AssessmentResult[] }): Reac
           >
             <Row gap="xs" justify="space-between" canWrap>
               <Text variant="captionStrong">{SUBSCALE_NAMES[subscale]}</Text>
-              <Caption>{describeScoreChange(latest[scoreKey] - earliest[scoreKey])}</Caption>
+              <Caption>{`${earliest[scoreKey]} to ${latest[scoreKey]}`}</Caption>
             </Row>
             <ScoreSparkline subscale={subscale} scores={scores} />
           </Column>

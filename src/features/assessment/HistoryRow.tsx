@@ -22,7 +22,7 @@ export function HistoryRow({
   result: AssessmentResult;
 }): ReactNode {
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isSmallScreen } = useTheme();
   const { formatDate } = useDateFormat();
   const dateText = formatDate(assessment.completedLocalDate, 'monthDayYear');
   const hasCurrentInstrument = assessment.instrumentId === INSTRUMENT.instrumentId;
@@ -39,6 +39,7 @@ export function HistoryRow({
       .join(', '),
   );
   const CellLayout = isLargeText ? Column : Row;
+  const ScoreLayout = isSmallScreen ? Column : Row;
 
   return (
     <Touchable
@@ -61,12 +62,14 @@ export function HistoryRow({
               <Text variant="label" color="textSecondary">
                 {SHORT_SUBSCALE_NAMES[subscale]}
               </Text>
-              <Text variant="heading" color={getBandTone(subscale, band)}>
-                {score}{' '}
+              <ScoreLayout gap={isSmallScreen ? 'none' : 'xs'} align="baseline">
+                <Text variant="heading" color={getBandTone(subscale, band)}>
+                  {score}
+                </Text>
                 <Text variant="label" color={getBandTone(subscale, band)}>
                   {SUBSCALE_BAND_LABELS[band]}
                 </Text>
-              </Text>
+              </ScoreLayout>
               {changeText && <Caption>{changeText}</Caption>}
             </Column>
           ))}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FocusedHeading } from '@/components/FocusedHeading';
 import { ASSESSMENT_ITEM_COUNT } from '@/domain/assessment';
 import { LAST_ITEM_INDEX } from '@/domain/assessmentDraft';
@@ -7,7 +7,6 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 
-const MIN_HEIGHT_FOR_FULL_CARD = 760;
 const BACKGROUND_CARD_DEPTHS = [2, 1];
 const BACKGROUND_CARD_OFFSET = 7;
 
@@ -17,14 +16,14 @@ interface StatementCardProps {
   isHighlighted: boolean;
 }
 
-/** The statement on top of the remaining cards. It is compact on a short screen, so the answers fit. */
+/** The statement on top of the remaining cards. It is compact on a small screen, so the answers fit. */
 export function StatementCard({
   itemIndex,
   statement,
   isHighlighted,
 }: StatementCardProps): ReactNode {
-  const { colors, isLargeText } = useTheme();
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_CARD || isLargeText;
+  const { colors, isLargeText, isSmallScreen } = useTheme();
+  const isCompact = isSmallScreen || isLargeText;
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   const depths = BACKGROUND_CARD_DEPTHS.filter((depth) => itemIndex + depth <= LAST_ITEM_INDEX);
   const hint = isHighlighted ? 'Needs an answer' : 'In the last 30 days';

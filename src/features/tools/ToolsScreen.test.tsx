@@ -7,7 +7,10 @@ import { pressControl } from '../../../test/userActions';
 
 async function openToolsAfterAssessment(dayCount, profileFields) {
   await renderApp({
-    scenario: createAssessmentScenario((getPastDate) => [buildAssessment(getPastDate(dayCount))], profileFields),
+    scenario: createAssessmentScenario(
+      (getPastDate) => [buildAssessment(getPastDate(dayCount))],
+      profileFields,
+    ),
   });
   await pressControl('Tools', 'tab');
 }

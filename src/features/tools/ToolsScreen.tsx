@@ -31,7 +31,7 @@ export function ToolsScreen(): ReactNode {
   return (
     <Screen header={header}>
       <ToolEntry
-        scene={{ name: 'support', value: 3, bottomCrop: 30 }}
+        scene={{ name: 'support', value: 3, bottomCrop: 16 }}
         title="Compassion fatigue"
         description="Put a name to what you are going through."
         status={describeAssessmentStatus(assessmentStatus, dateFormat)}
@@ -43,7 +43,7 @@ export function ToolsScreen(): ReactNode {
         }}
       />
       <ToolEntry
-        scene={{ name: 'guilt', value: 2, bottomCrop: 60 }}
+        scene={{ name: 'guilt', value: 2, bottomCrop: 70 }}
         title="Guilt thought records"
         description="Guilt is normal. Look at one thought, gently."
         status={describeThoughtRecordCounts(recordCounts.completedCount, recordCounts.draftCount)}

@@ -52,7 +52,10 @@ test('completion rejects a draft with an unanswered item', async () => {
 });
 
 test('a draft save queued after completion does not undo it', async () => {
-  await Promise.all([completeAssessment(context, FULL_DRAFT), saveAssessmentDraft(context, PARTIAL_DRAFT)]);
+  await Promise.all([
+    completeAssessment(context, FULL_DRAFT),
+    saveAssessmentDraft(context, PARTIAL_DRAFT),
+  ]);
 
   expect(await selectStatuses()).toEqual([{ id: FULL_DRAFT.id, status: 'complete' }]);
 });
@@ -67,7 +70,10 @@ test('a second completion does not change the result', async () => {
 });
 
 test('a draft save in flight does not restore a deleted draft', async () => {
-  await Promise.all([saveAssessmentDraft(context, PARTIAL_DRAFT), deleteAssessment(context, PARTIAL_DRAFT.id)]);
+  await Promise.all([
+    saveAssessmentDraft(context, PARTIAL_DRAFT),
+    deleteAssessment(context, PARTIAL_DRAFT.id),
+  ]);
 
   expect(await selectStatuses()).toEqual([]);
 });

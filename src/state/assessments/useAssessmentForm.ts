@@ -12,8 +12,7 @@ interface AssessmentForm {
   hasWriteError: boolean;
   /** True when the last write of the draft failed, so `answers` exists only in memory. */
   hasUnsavedAnswers: boolean;
-  /** Returns the updated answers. */
-  setAnswer(itemIndex: number, answer: number): number[];
+  setAnswer(itemIndex: number, answer: number): void;
   retrySave(callbacks: { onSuccess(): void; onError(): void }): void;
   submitAnswers(onSuccess: (id: string) => void): void;
 }
@@ -36,11 +35,10 @@ export function useAssessmentForm(storedDraft: DraftAssessment | null): Assessme
     hasWriteError: hasUnsavedAnswers || complete.isError,
     hasUnsavedAnswers,
     setAnswer(itemIndex, answer) {
-      if (isSubmitted) return draft.answers;
+      if (isSubmitted) return;
       const answers = draft.answers.map((value, index) => (index === itemIndex ? answer : value));
       setDraft({ ...draft, answers });
       save.mutate({ ...draft, answers });
-      return answers;
     },
     retrySave: (callbacks) => save.mutate(draft, callbacks),
     submitAnswers(onSuccess) {
