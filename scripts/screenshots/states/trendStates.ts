@@ -4,7 +4,7 @@ type Step = [name: string | RegExp, role?: Parameters<Driver['pressControl']>[1]
 
 // The chart is a separate bundle, which Metro builds on the first request.
 const CHART_TIMEOUT_MS = 300_000;
-const OPEN_REPORT: Step = ['Summary for a doctor'];
+const OPEN_REPORT: Step = ['Share a summary'];
 
 /** Opens the Trends tab, then presses each control of `steps`. */
 function createTrendState(name: string, scenario: string, ...steps: Step[]): ScreenState {

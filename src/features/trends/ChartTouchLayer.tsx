@@ -41,6 +41,7 @@ export function ChartTouchLayer({
   });
 
   const panGesture = Gesture.Pan()
+    .withTestId('chart-pan')
     .runOnJS(true)
     .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
     .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])

@@ -47,7 +47,7 @@ export function TrendsScreen(): ReactNode {
         onPress={() => navigation.navigate('History')}
       />
       <HeaderButton
-        label="Summary for a doctor"
+        label="Share a summary"
         icon={Share}
         onPress={() => navigation.navigate('Report')}
       />
