@@ -74,7 +74,7 @@ export function DeleteDataScreen(): ReactNode {
       {management.isError && (
         <Notice
           kind="error"
-          message="Couldn't open the store. You can cancel under Subscriptions in your store account."
+          message="Couldn't open the store. You'll find Subscriptions in your store account."
         />
       )}
     </Screen>
