@@ -13,3 +13,16 @@ export function toTimestamp(dateTime: DateTime<true>): Timestamp {
 export function getElapsedMs(start: Timestamp, end: Timestamp): number {
   return Math.max(0, Date.parse(end) - Date.parse(start));
 }
+
+/**
+ * The `updatedAt` of an edit. It always follows `previousUpdatedAt`, even after the device clock is
+ * set back, so that an import never prefers an older version of the record.
+ */
+export function getNextUpdatedAt(
+  now: DateTime<true>,
+  previousUpdatedAt: Timestamp | undefined,
+): Timestamp {
+  const earliestMs =
+    previousUpdatedAt === undefined ? -Infinity : Date.parse(previousUpdatedAt) + 1;
+  return new Date(Math.max(now.toMillis(), earliestMs)).toISOString();
+}

@@ -13,7 +13,7 @@ import { toLocalDate } from '@/domain/localDate';
 import { evaluateRestRule } from '@/domain/restRule';
 import { calculateStrain, getStrainBand } from '@/domain/strain';
 import { convertBlankToNull } from '@/domain/text';
-import { toTimestamp } from '@/domain/timestamp';
+import { getNextUpdatedAt, toTimestamp } from '@/domain/timestamp';
 import type { SqlExecutor } from '@/services/Database';
 import type { AppContext } from '../AppContext';
 import { refreshQueries } from '../queries';
@@ -39,7 +39,7 @@ export async function saveCheckIn(context: AppContext, draft: CheckInDraft): Pro
       strain,
       band: getStrainBand(strain),
       createdAt: existing?.createdAt ?? toTimestamp(now),
-      updatedAt: toTimestamp(now),
+      updatedAt: getNextUpdatedAt(now, existing?.updatedAt),
     };
     await upsertCheckIns(transaction, [checkIn]);
     await applyRestRule(transaction, checkIn, services.generateId);
