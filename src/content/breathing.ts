@@ -29,6 +29,6 @@ export function getBreathingMessage(
     case 'finished':
       return hasCaringEnded
         ? 'Whatever you feel now, there is no hurry.'
-        : 'Stay a moment longer, if you can.';
+        : 'Stay here a moment, if you can.';
   }
 }

@@ -34,7 +34,7 @@ async function holdBreathingPhase({ page, pressControl }: Driver, title: string)
 
 const OPEN_CONTACT = ['In crisis?', 'Edit contact'];
 const OPEN_KIND_SENTENCE = ['Be kind to yourself', 'Next', 'Next'];
-const OPEN_OWN_THOUGHT = [...OPEN_KIND_SENTENCE, 'Use one of my balanced thoughts'];
+const OPEN_OWN_THOUGHT = [...OPEN_KIND_SENTENCE, 'Use a thought I wrote'];
 
 export const SUPPORT_STATES: ScreenState[] = [
   createState('crisis-no-contact', 'first-launch', ['In crisis?']),

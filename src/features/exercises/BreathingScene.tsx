@@ -8,7 +8,7 @@ import { useTheme } from '@/ui/theme';
 import { BreathingMoon } from './BreathingMoon';
 
 const VIEW_BOX_HEIGHT = 440;
-const HILL_HEIGHT = 118;
+const HILL_HEIGHT = 120;
 /** How far the outer halo may reach below the farthest ridge, in view box units. */
 const MOON_OVERLAP = 30;
 const COLORS = { skyBottom: '#6F5682', hillFar: '#4F4675', hillMiddle: '#3B3A65' };

@@ -53,7 +53,7 @@ export function KindSentence({ suggestions }: { suggestions: string[] }): ReactN
           <Button
             variant="text"
             icon={isLargeText ? undefined : PenLine}
-            label={isOwn ? 'Try another of mine' : 'Use one of my balanced thoughts'}
+            label={isOwn ? 'Try another of mine' : 'Use a thought I wrote'}
             onPress={() => showNextSentence('own')}
           />
         )}

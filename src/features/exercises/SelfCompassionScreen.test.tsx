@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressControl } from '../../../test/userActions';
 
-const OWN_THOUGHT_LABEL = 'Use one of my balanced thoughts';
+const OWN_THOUGHT_LABEL = 'Use a thought I wrote';
 const LATEST_BALANCED_THOUGHT = /^I resent the situation, not Dad/;
 
 async function openLastStep(scenario) {

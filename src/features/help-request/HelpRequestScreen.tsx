@@ -12,13 +12,13 @@ import { useProfile } from '@/state/profile';
 import { useServices } from '@/state/ServicesContext';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { RadioGroup } from '@/ui/Choice';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Caption, Heading, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useDoubleTapGuard } from '@/ui/useDoubleTapGuard';
+import { RequestOptions } from './RequestOptions';
 
 const QUESTION = 'What would help most?';
 const MAX_MESSAGE_LENGTH = 1000;
@@ -76,7 +76,7 @@ export function HelpRequestScreen(): ReactNode {
         <Heading>{QUESTION}</Heading>
         <Caption>One specific thing is easier to say yes to.</Caption>
       </Column>
-      <RadioGroup
+      <RequestOptions
         label={QUESTION}
         options={requests.map(({ label }, index) => ({ label, value: index }))}
         value={requestIndex}
