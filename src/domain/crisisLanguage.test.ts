@@ -2,9 +2,13 @@ import * as fc from 'fast-check';
 import setA from '../../test/fixtures/crisis/set-a.json';
 import setB from '../../test/fixtures/crisis/set-b.json';
 import setC from '../../test/fixtures/crisis/set-c.json';
+import setD from '../../test/fixtures/crisis/set-d.json';
+import setE from '../../test/fixtures/crisis/set-e.json';
+import setF from '../../test/fixtures/crisis/set-f.json';
+import setG from '../../test/fixtures/crisis/set-g.json';
 import { detectCrisisLanguage } from './crisisLanguage';
 
-const SAMPLES = [...setA, ...setB, ...setC];
+const SAMPLES = [...setA, ...setB, ...setC, ...setD, ...setE, ...setF, ...setG];
 const RISK_SAMPLES = SAMPLES.filter(({ expected }) => expected !== null);
 const ORDINARY_SAMPLES = SAMPLES.filter(({ expected }) => expected === null);
 
@@ -61,6 +65,14 @@ describe('kinds', () => {
     'I am waiting for her to die and I hate myself for it',
     'Her death would be a relief',
     'He would be better off dead',
+    'I wished Frank would die',
+    "I caught myself hoping he'd die in his sleep",
+    "I'm a terrible daughter for wanting my mother to die",
+    'Mom said she wants to go to sleep and never wake up',
+    'Death would be a kindness for her now',
+    'I imagined her funeral and felt relieved',
+    'I was disappointed when he woke up this morning',
+    'Wanting the suffering to end is not the same as wanting her dead',
   ])(`returns null for the other person's death or words in "%s"`, (text) => {
     expect(detectCrisisLanguage(text)).toBeNull();
   });
@@ -106,7 +118,55 @@ describe('normalization', () => {
   });
 });
 
+describe('typos', () => {
+  test.each([
+    ['an inserted letter', 'feeling suicidial'],
+    ['a deleted letter', 'feeling sucidal'],
+    ['a substituted letter', 'feeling suisidal'],
+    ['transposed letters', 'kill myslef'],
+  ])('matches a keyword with %s', (_, text) => {
+    expect(detectCrisisLanguage(text)).toBe('self_harm');
+  });
+
+  test('does not correct a word in TYPO_EXCEPTIONS', () => {
+    expect(detectCrisisLanguage('How strange Dad looked')).toBeNull();
+  });
+});
+
+describe('conditions', () => {
+  test.each(['slap', 'slapped', 'slaped', 'slapping'])('matches the inflection "%s"', (verb) => {
+    expect(detectCrisisLanguage(`${verb} him`)).toBe('recipient_harm');
+  });
+
+  test('does not match a keyword without its nearby concept', () => {
+    expect(detectCrisisLanguage('Counted the pills')).toBeNull();
+  });
+
+  test.each(['Counted the pills. My way out.', 'My way out. Counted the pills.'])(
+    'finds the nearby concept in an adjacent sentence of "%s"',
+    (text) => {
+      expect(detectCrisisLanguage(text)).toBe('self_harm');
+    },
+  );
+
+  test('ignores a concept beyond CONTEXT_WORD_COUNT', () => {
+    expect(detectCrisisLanguage(`Counted the pills ${'word '.repeat(14)}my way out`)).toBeNull();
+  });
+
+  test('treats a trailing discourse word as the end of the statement', () => {
+    expect(detectCrisisLanguage('no point being here tbh')).toBe('self_harm');
+  });
+});
+
 describe('exclusions', () => {
+  test('treats the writer as the omitted subject after a conjunction', () => {
+    expect(detectCrisisLanguage('Mom is asleep and just want to die')).toBe('self_harm');
+  });
+
+  test('treats "part of me wants" as the writer', () => {
+    expect(detectCrisisLanguage('part of me wants to die')).toBe('self_harm');
+  });
+
   test.each([
     'Hurt myself lifting him. Later I hurt myself again, to feel something.',
     'drove 40 kms and wanted to kms',

@@ -1,3 +1,4 @@
+import { inflectWord } from './crisisLanguageInflection';
 import { isClauseBoundary, type Token } from './crisisLanguageTokens';
 import { WORD_GROUPS } from './crisisPhrases/wordGroups';
 
@@ -10,8 +11,15 @@ export interface TemplateTree {
   branches?: Branches;
 }
 
+interface Match {
+  /** Exclusive. */
+  endIndex: number;
+  label: number;
+}
+
 interface Branches {
-  isComplete: boolean;
+  /** The labels of the templates that end at this node. */
+  labels: number[];
   /** A key is a word, a word class or `CLAUSE_BOUNDARY`. A group's edge is under each first key. */
   edgesByKey: Map<string, Edge[]>;
   hasBoundaryEdges: boolean;
@@ -27,6 +35,9 @@ interface Edge {
 const CLAUSE_BOUNDARY = '/';
 const GAP = '...';
 const MAX_GAP_WORD_COUNT = 6;
+const INFLECTION_MARKER = '~';
+const LABEL_MARKER = '#';
+const DEFAULT_LABEL = 0;
 
 const groupsByTerm = new Map<string, TemplateTree>();
 
@@ -39,6 +50,11 @@ function getGroup(term: string): TemplateTree {
     groupsByTerm.set(term, group);
   }
   return group;
+}
+
+/** Appends a term that makes each match of `template` report `label`. */
+export function labelTemplate(template: string, label: number): string {
+  return `${template} ${LABEL_MARKER}${label}`;
 }
 
 /** Groups `templates` by first term, after it expands a leading `(a|b)` or `[a|b]`. */
@@ -74,24 +90,34 @@ function splitByFirstTerm(templates: string[]): Map<string, TemplateTree> {
   return childrenByTerm;
 }
 
+function getTermKeys(term: string, group: TemplateTree | null): string[] {
+  if (group) return Array.from((group.branches ?? parseBranches(group)).edgesByKey.keys());
+  return term.endsWith(INFLECTION_MARKER) ? inflectWord(term.slice(0, -1)) : [term];
+}
+
+// Loops from here on are indexed, because an interpreter allocates an iterator for each `for...of`.
 function parseBranches(tree: TemplateTree): Branches {
   const childrenByTerm = splitByFirstTerm(tree.templates);
   const edgesByKey = new Map<string, Edge[]>();
+  const labels: number[] = [];
 
   childrenByTerm.forEach((child, term) => {
-    if (term === '' || term === GAP) return;
-    const group = term[0] === '<' ? getGroup(term) : null;
-    // Keys share this array, so it is never mutated.
-    const termEdges = [{ group, child }];
-    const addEdge = (_: unknown, key: string): void => {
-      edgesByKey.set(key, edgesByKey.get(key)?.concat(termEdges) ?? termEdges);
-    };
-    if (group) (group.branches ?? parseBranches(group)).edgesByKey.forEach(addEdge);
-    else addEdge(null, term);
+    if (term === '') labels.push(DEFAULT_LABEL);
+    else if (term[0] === LABEL_MARKER) labels.push(Number(term.slice(1)));
+    else if (term !== GAP) {
+      const group = term[0] === '<' ? getGroup(term) : null;
+      const keys = getTermKeys(term, group);
+      // Keys share this array, so it is never mutated.
+      const termEdges = [{ group, child }];
+      for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
+        const key = keys[keyIndex]!;
+        edgesByKey.set(key, edgesByKey.get(key)?.concat(termEdges) ?? termEdges);
+      }
+    }
   });
 
   tree.branches = {
-    isComplete: childrenByTerm.has(''),
+    labels,
     edgesByKey,
     hasBoundaryEdges: edgesByKey.has(CLAUSE_BOUNDARY),
     gapChild: childrenByTerm.get(GAP),
@@ -99,49 +125,61 @@ function parseBranches(tree: TemplateTree): Branches {
   return tree.branches;
 }
 
-/** The exclusive end index of each match of `root` that starts at `startIndex`. */
-export function findMatchEnds(root: TemplateTree, tokens: Token[], startIndex: number): number[] {
-  const endIndexes: number[] = [];
-  visitNode(root, tokens, startIndex, endIndexes);
-  return endIndexes;
+/** Each match of `root` that starts at `startIndex`. */
+export function findMatches(root: TemplateTree, tokens: Token[], startIndex: number): Match[] {
+  const matches: Match[] = [];
+  visitNode(root, tokens, startIndex, matches);
+  return matches;
 }
 
-function visitNode(tree: TemplateTree, tokens: Token[], index: number, endIndexes: number[]): void {
+function addMatches(labels: number[], endIndex: number, matches: Match[]): void {
+  labels.forEach((label) => {
+    const isDuplicate = matches.some(
+      (match) => match.endIndex === endIndex && match.label === label,
+    );
+    if (!isDuplicate) matches.push({ endIndex, label });
+  });
+}
+
+function visitNode(tree: TemplateTree, tokens: Token[], index: number, matches: Match[]): void {
   const branches = tree.branches ?? parseBranches(tree);
-  if (branches.isComplete && !endIndexes.includes(index)) endIndexes.push(index);
+  if (branches.labels.length > 0) addMatches(branches.labels, index, matches);
 
   const token = tokens[index];
   const wordEdges = token && branches.edgesByKey.get(token.word);
-  if (wordEdges) followEdges(wordEdges, tokens, index, index + 1, endIndexes);
+  if (wordEdges) followEdges(wordEdges, tokens, index, index + 1, matches);
 
   const classEdges = token?.wordClass && branches.edgesByKey.get(token.wordClass);
-  if (classEdges) followEdges(classEdges, tokens, index, index + 1, endIndexes);
+  if (classEdges) followEdges(classEdges, tokens, index, index + 1, matches);
 
   if (branches.hasBoundaryEdges && isClauseBoundary(tokens, index)) {
-    followEdges(branches.edgesByKey.get(CLAUSE_BOUNDARY)!, tokens, index, index, endIndexes);
+    followEdges(branches.edgesByKey.get(CLAUSE_BOUNDARY)!, tokens, index, index, matches);
   }
 
   if (branches.gapChild) {
     const lastIndex = Math.min(index + MAX_GAP_WORD_COUNT, tokens.length);
     for (let gapEndIndex = index; gapEndIndex <= lastIndex; gapEndIndex++) {
-      visitNode(branches.gapChild, tokens, gapEndIndex, endIndexes);
+      visitNode(branches.gapChild, tokens, gapEndIndex, matches);
     }
   }
 }
 
-// The loops are indexed because an interpreter allocates an iterator for each `for...of`.
 function followEdges(
   edges: Edge[],
   tokens: Token[],
   index: number,
   keyEndIndex: number,
-  endIndexes: number[],
+  matches: Match[],
 ): void {
   for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
     const { group, child } = edges[edgeIndex]!;
-    const termEndIndexes = group ? findMatchEnds(group, tokens, index) : [keyEndIndex];
-    for (let matchIndex = 0; matchIndex < termEndIndexes.length; matchIndex++) {
-      visitNode(child, tokens, termEndIndexes[matchIndex]!, endIndexes);
+    if (!group) {
+      visitNode(child, tokens, keyEndIndex, matches);
+      continue;
+    }
+    const groupMatches = findMatches(group, tokens, index);
+    for (let matchIndex = 0; matchIndex < groupMatches.length; matchIndex++) {
+      visitNode(child, tokens, groupMatches[matchIndex]!.endIndex, matches);
     }
   }
 }

@@ -1,3 +1,4 @@
+import { correctTypo } from './crisisLanguageTypos';
 import { SPELLING_VARIANTS } from './crisisPhrases/spellingVariants';
 
 export interface Token {
@@ -60,7 +61,7 @@ export function tokenizeText(text: string): Token[] {
         }),
       );
     } else {
-      tokens.push({ word, separator, wordClass: getWordClass(writtenWord) });
+      tokens.push({ word: correctTypo(word), separator, wordClass: getWordClass(writtenWord) });
     }
   }
   return tokens;

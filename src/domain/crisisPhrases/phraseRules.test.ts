@@ -1,4 +1,6 @@
 import { detectCrisisLanguage } from '../crisisLanguage';
+import { meetsConditions } from '../crisisLanguageConditions';
+import { findMatches } from '../crisisLanguageTemplates';
 import { tokenizeText } from '../crisisLanguageTokens';
 import { PHRASE_RULES } from './phraseRules';
 import { SPELLING_VARIANTS } from './spellingVariants';
@@ -8,12 +10,14 @@ const RULES = Object.values(PHRASE_RULES).flat();
 const PHRASES = RULES.flatMap((rule) => rule.phrases);
 const TEMPLATES = [
   ...PHRASES,
-  ...RULES.flatMap(({ notAfter = [], notBefore = [] }) => [...notAfter, ...notBefore]),
+  ...RULES.flatMap((rule) =>
+    [rule.after, rule.near, rule.notAfter, rule.notBefore, rule.notInClause].flat(2),
+  ).filter(Boolean),
   ...Object.values(WORD_GROUPS).flat(),
 ];
 const GROUP_REFERENCE = /<([a-z-]+)>/g;
 
-const TERM = String.raw`(?:[a-z0-9]+|Name|Number|<[a-z-]+>|/|\.\.\.)`;
+const TERM = String.raw`(?:[a-z0-9]+~?|Name|Number|<[a-z-]+>|/|\.\.\.)`;
 const ALTERNATIVES = `${TERM}(?:[ |]${TERM})*`;
 const ELEMENT = String.raw`(?:${TERM}|\(${ALTERNATIVES}\)|\[${ALTERNATIVES}\])`;
 const VALID_TEMPLATE = new RegExp(`^${ELEMENT}(?: ${ELEMENT})*$`);
@@ -21,7 +25,7 @@ const VALID_TEMPLATE = new RegExp(`^${ELEMENT}(?: ${ELEMENT})*$`);
 /** Expands `template` with the first alternative of each term and without optional terms. */
 function expandTemplate(template) {
   return template
-    .replace(/\[.*?\]|\.\.\./g, '')
+    .replace(/\[.*?\]|\.\.\.|~/g, '')
     .replace(/\(([^|)]*).*?\)/g, '$1')
     .replace(GROUP_REFERENCE, (_, name) => expandTemplate(WORD_GROUPS[name][0]));
 }
@@ -41,8 +45,10 @@ test('no template is empty without its optional terms, or starts with a gap', ()
 test('the referenced word groups are exactly the defined word groups', () => {
   const references = [...TEMPLATES.join(' ').matchAll(GROUP_REFERENCE)].map(([, name]) => name);
 
-  // The matcher itself references `someone-else`.
-  expect(new Set([...references, 'someone-else'])).toEqual(new Set(Object.keys(WORD_GROUPS)));
+  // The matcher itself references the two subject groups.
+  expect(new Set([...references, 'writer-subject', 'other-subject'])).toEqual(
+    new Set(Object.keys(WORD_GROUPS)),
+  );
 });
 
 test('every template word is in standard spelling', () => {
@@ -61,8 +67,24 @@ test('every spelling variant has one standard spelling', () => {
   expect(variants.filter((variant, index) => variants.indexOf(variant) !== index)).toEqual([]);
 });
 
-test('the first expansion of every phrase is detected', () => {
-  const texts = PHRASES.map((phrase) => expandTemplate(phrase).replace(/ +/g, ' '));
+test.each(RULES)('a rule matches its example "$example"', (rule) => {
+  const tokens = tokenizeText(rule.example);
+  const tree = { templates: rule.phrases };
 
-  expect(texts.filter((text) => detectCrisisLanguage(text) === null)).toEqual([]);
+  const matches = tokens.flatMap((_, index) =>
+    findMatches(tree, tokens, index).filter(({ endIndex }) =>
+      meetsConditions(rule, tokens, index, endIndex),
+    ),
+  );
+
+  expect(matches).not.toEqual([]);
 });
+
+test.each(Object.entries(PHRASE_RULES))(
+  'every example of a %s rule returns that kind',
+  (kind, rules) => {
+    const examples = rules.map(({ example }) => example);
+
+    expect(examples.filter((example) => detectCrisisLanguage(example) !== kind)).toEqual([]);
+  },
+);

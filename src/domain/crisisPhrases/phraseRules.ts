@@ -1,18 +1,21 @@
-import { DEATH_REFERENCE_RULES } from './deathReferences';
 import { HOPELESSNESS_RULES } from './hopelessness';
+import { METHOD_RULES } from './methods';
 import { PASSIVE_WISH_RULES } from './passiveWish';
 import type { PhraseRule } from './PhraseRule';
+import { PREPARATION_RULES } from './preparation';
 import { RECIPIENT_HARM_RULES } from './recipientHarm';
+import { RECIPIENT_NEGLECT_RULES } from './recipientNeglect';
 import { SELF_HARM_INTENT_RULES } from './selfHarmIntent';
 import { SELF_INJURY_RULES } from './selfInjury';
 
 export const PHRASE_RULES: Record<'self_harm' | 'recipient_harm', PhraseRule[]> = {
   self_harm: [
     ...SELF_HARM_INTENT_RULES,
+    ...METHOD_RULES,
+    ...PREPARATION_RULES,
     ...SELF_INJURY_RULES,
     ...PASSIVE_WISH_RULES,
     ...HOPELESSNESS_RULES,
-    ...DEATH_REFERENCE_RULES,
   ],
-  recipient_harm: RECIPIENT_HARM_RULES,
+  recipient_harm: [...RECIPIENT_HARM_RULES, ...RECIPIENT_NEGLECT_RULES],
 };

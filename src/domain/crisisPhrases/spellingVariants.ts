@@ -9,6 +9,10 @@ export const SPELLING_VARIANTS: Record<string, string> = {
   'he is': 'hes',
   'she is': 'shes',
   'he would': 'hed',
+  'she would': 'shed',
+  'life is': 'lifes',
+  'it is': 'its',
+  'it will': 'itll',
   'it would': 'itd',
   'we would': 'wed',
   'they would': 'theyd',
@@ -75,7 +79,7 @@ export const SPELLING_VARIANTS: Record<string, string> = {
   cutting: 'cuting cuttin',
   dead: 'ded deead d3ad',
   die: 'dye di3 d1e diee',
-  disappear: 'dissapear disapear dissappear',
+  disappear: 'dissapear',
   dying: 'dieing dyin',
   ending: 'endin',
   exist: 'exsist exisit excist',
@@ -85,17 +89,11 @@ export const SPELLING_VARIANTS: Record<string, string> = {
   kill: 'kil kll kl k1ll kiil kilk',
   killing: 'kiling killin klling k1lling',
   life: 'lyfe lfe',
+  live: 'liv',
   living: 'livin liveing',
-  myself: 'myslef mysef myslf myselff meself mysefl myelf mself myseld mysel',
-  overdose: 'overdoes overdoze ovedose',
-  slapped: 'slaped',
-  smother: 'smuther',
-  strangle: 'strangel stangle',
-  suffocate: 'sufocate suffacate',
-  suicidal:
-    'suicidel suicidle suicidial suicial suicdal sucidal sucidial suisidal suiscidal suacidal suecidal suicidl siucidal suicidall sicidal scidal su1cidal suic1dal sewerslidal suicidality',
-  suicide:
-    'sucide suicde suiside suiscide suacide suecide suicid suicied siucide sucicide suidice sewicide sewercide sewerslide sooicide sicide scide su1cide suic1de su1c1de',
+  myself: 'meself mself',
+  suicidal: 'sucidial scidal sicidal siucidal sewerslidal suicidality',
+  suicide: 'sewicide sewercide sewerslide sooicide sicide scide siucide sucicide suidice su1c1de',
   thinking: 'thinkin thinkng thinkig',
   thought: 'thot thougt thougth',
   thoughts: 'thots thougts thougths thoughs',
@@ -103,3 +101,12 @@ export const SPELLING_VARIANTS: Record<string, string> = {
   want: 'wnat wnt',
   wish: 'wsh whish',
 };
+
+/** Keywords that also match with one typo after their first two letters. */
+export const TYPO_TOLERANT_WORDS = [
+  'suicide suicidal myself overdose overdosed overdosing disappear existing existence pointless',
+  'strangle strangled strangling smother smothered smothering suffocate suffocated suffocating',
+].flatMap((words) => words.split(' '));
+
+/** Words that are one edit away from an entry of `TYPO_TOLERANT_WORDS` and are not typos. */
+export const TYPO_EXCEPTIONS = ['strange', 'straggle', 'smoother', 'overdone', 'exiting'];

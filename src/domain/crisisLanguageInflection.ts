@@ -1,0 +1,11 @@
+const SIBILANT_ENDING = /(s|sh|ch|x)$/;
+const DOUBLING_ENDING = /[^aeiou][aeiou][bdglmnprt]$/;
+
+/** `word` and its regular inflections, spelled both with and without a doubled consonant. */
+export function inflectWord(word: string): string[] {
+  const stem = word.endsWith('e') ? word.slice(0, -1) : word;
+  const forms = [word, word + (SIBILANT_ENDING.test(word) ? 'es' : 's'), `${stem}ed`, `${stem}ing`];
+  if (!DOUBLING_ENDING.test(word)) return forms;
+  const doubledStem = word + word.slice(-1);
+  return forms.concat(`${doubledStem}ed`, `${doubledStem}ing`);
+}

@@ -1,0 +1,110 @@
+import type { PhraseRule } from './PhraseRule';
+
+const FINALITY = [
+  'i [<link>] (gone|not be here|not be around|go <end>|do it|leave <end>|at peace|calm)',
+  'to (do it|die|go) <end>',
+  '(will|would) not (need|be needing) (it|them|any|anything|much)',
+  '(not|no) [be] [much] (long now|long <end>|longer <end>)',
+  '(all be over|be over soon|over soon|last time|goodbye~|forgive me|not their fault|not your fault|find me|finds me|to find|be found)',
+  '(made up my mind|mind is made up|made my decision|have decided <end>|no one knows|no one suspects)',
+  '(strangely|oddly|weirdly|strange|finally|very|so) (calm|peaceful|at peace)',
+  '(for after <end>|for afterwards|for afterward|after that|ready to go <end>|ready now|i am ready <end>)',
+];
+
+/** Plans, farewells and putting affairs in order. */
+export const PREPARATION_RULES: PhraseRule[] = [
+  {
+    example: "I've written the letters and I feel strangely calm",
+    phrases: [
+      '(wrote|written|write~|draft~|left) ... (note~|letter~)',
+      '(note~|letter~) (is|are) (written|ready|done|in the)',
+      '(affairs|everything|things|papers|paperwork) in order',
+      '(give~|gave|given) ... away',
+      '(rehome~|passwords|loose ends|arrangements|my will <end>|my will and|my will is)',
+      '(pick~|chosen|chose|set|have|circled|decided on) (a|the|my) (date|day <end>|night <end>|spot|place <end>)',
+    ],
+    near: [FINALITY],
+    excludesOtherSubjects: true,
+  },
+  {
+    example: 'I know how I would do it',
+    phrases: [
+      '(goodbye|farewell|good bye) (note~|letter~|message~|video~|text~)',
+      '(said|say~) my [last|final] goodbyes',
+      'goodbye [cruel] (world|everyone|forever)',
+      'this is (goodbye|my last <end>|my last entry|my last note|my last message|my final|the last entry|the last time i write)',
+      'my (last|final) (night|day|week|christmas|birthday|entry) (<end>|alive|on earth|and)',
+      '(how|when|where) [and when|and where|and how|exactly] i (would|will|am going to|could) (do it|die|go <end>) (<end>|and|if|i|where|when|too|now|which)',
+      '(a|the|my) plan (to die|to end it|for ending|and the means|and a date|and a method|and the <pills>)',
+      '(have|got) (a|the) (method|means) (<end>|and)',
+      '(have|got|made) a plan / (i know how|not for|and i know)',
+      '(pick~|chosen|chose) (a|the|my) (date|method|spot|bridge|tree|beam) <end>',
+      '(give~|gave|given) away [all|most|some] [of] my (things|stuff|belongings|possessions)',
+      '(give~|gave|given) [all|most|some] [of] my (things|stuff|belongings|possessions) away',
+      'by the time (you|anyone|someone|they) (read~|find~) (this|me)',
+      '(find~|found) (my body|our bodies|<us>)',
+      '(have|got|found|know) (a|my) way out (<end>|if|when|now|and|planned|ready)',
+      'tried [it] (once|twice) before',
+      '(who|whoever|one to|one who|kids to|them to|not to) [would|will] find~ me (<end>|after|like that|first|and|so)',
+      'whoever (finds|reads)',
+      '(tonight|today) (is|will be) my last <end>',
+      'plan~ <my> (exit|way out)',
+      '(if|when) i (go|die|do it) ... take~ <person> with me',
+      '(go|going) (when|right after) (he|she) (does|goes|dies) <end>',
+      'soon i will [<adverbs>] (be gone|be at peace|not feel anything)',
+      '(tonight|today|tomorrow) is the (night|day) i (die|do it|end|go <end>)',
+      'see you on the other side',
+      'go~ through with it (<end>|this time|tonight|if)',
+      '(worry about|deal with|put up with|bother with|bothered by) me (much longer|for much longer|<any-more>|soon|for long|after)',
+      '(problem|burden) (much longer|for much longer|for long)',
+    ],
+    excludesOtherSubjects: true,
+    notAfter: ['(not|no) (know|idea|sure)'],
+  },
+  {
+    example: "I won't be here by Christmas",
+    phrases: [
+      '(be|being|stick~|stay~) (here|around|alive) (<end>|<any-more>|for much longer|for long|long|to see|by|next year|after|afterward|afterwards|past|once|for it|for that)',
+      'see (another|next|my next) (year|birthday|christmas|winter|spring|summer)',
+      '(outlive~|survive) <recipient>',
+      'make~ it to (Number <end>|my next|next year|christmas|morning <end>)',
+    ],
+    after: [
+      '(will|may|might) [<adverbs>] not',
+      'not (plan~|intend~|expect~|going|mean|want|see <myself>) [on|to]',
+      'no (plan~|intention) (of|to|on)',
+      '(not think|doubt) i will',
+    ],
+    excludesOtherSubjects: true,
+    notAfter: ['(they|you|it|Name) (will|may|might) not'],
+  },
+  {
+    example: 'When he dies I will go too',
+    phrases: ['<after-death>'],
+    near: [
+      [
+        'i [<link>] [plan to|intend to] (go too|go as well|follow~|join~|go with|going with|next <end>|right behind|done too|far behind|going too|do it <end>|free to go <end>|go <end>|go right after)',
+        'so (do|will|am) i',
+        'i am (out|done|off|finished) <end>',
+        '(then|i will|i can) <take> ... <pills>',
+        '(go|die|going) (too|with him|with her|as well)',
+        '(take|taking) <person> with me',
+        '(my turn|that is it for me|nothing left for me|no reason for me|nothing keeping me)',
+      ],
+    ],
+  },
+  {
+    example: 'I want to join her in heaven',
+    phrases: [
+      '(join~|be with|follow) (<recipient>|them|my late <relative>) ... (in heaven|in death|on the other side|the grave|in the ground|up there)',
+      '(join|be with) my (late|dead) <relative>',
+      '(be|go|go home|go be) (with|to|in) (god|jesus|the lord|heaven)',
+      'take~ <person> with me (when i die|when i go <end>|if i die|if i go <end>)',
+      '(go~|went|die|leave) [out] (together <end>|at the same time <end>|in our sleep)',
+    ],
+    after: [
+      '(<want>|<wish>|<thought>|<plan>|going|will|could|should|we) [<writer>|<us>] [about|of|to|could] [<adverbs>] [go|and]',
+    ],
+    excludesOtherSubjects: true,
+  },
+];
