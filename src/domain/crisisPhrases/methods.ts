@@ -112,7 +112,7 @@ export const METHOD_RULES: PhraseRule[] = [
       '(jerk~|yank~|turn~|let~ go of|twitch of|turn of|flick of|hands off) the [steering] wheel',
       '(swerve~|jump~|step~ off) (<end>|and|off|today|again|tonight|from|i)',
       'not (brake~|hit~ the brakes|turn~ at the|make the turn|take the bend)',
-      '(one|a) [little|small|quick] (turn|swerve|twitch|jerk)',
+      '(one|one little|one small|one quick|a little|a small|a quick) (turn|swerve|twitch|jerk)',
       'the garage ... (door shut|door closed|door down|the car|engine)',
       '(sat|parked|stood|standing) ... (reservoir|river|lake|tracks|level crossing|edge) (for|and)',
       '(hanging|drowning) (<end>|and|or|would)',
