@@ -25,7 +25,7 @@ export function CrisisGuidance(): ReactNode {
       <ListRow
         icon={DoorOpen}
         tone="support"
-        title="If you fear you might hurt them"
+        title="If you fear you might hurt someone"
         description="Make sure they are safe, step out of the room, and call someone."
       />
     </RowGroup>
@@ -42,7 +42,7 @@ export function CrisisContent({ isOffer = false }: { isOffer?: boolean }): React
         This app is not an emergency service. A person can help right now.
       </Text>
       <CrisisGuidance />
-      <Caption align="center">Nothing you wrote has been sent anywhere.</Caption>
+      <Caption align="center">The app tells no one what you write.</Caption>
     </>
   );
 }

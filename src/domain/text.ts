@@ -12,6 +12,8 @@ export function convertBlankToNull(text: string): string | null {
 export function createTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
+    // SQLite ends a bound string at a NUL character, which would drop the text after it.
+    v.transform((text) => text.replaceAll('\0', '')),
     v.check(
       (text) => text.length <= maxLength || Array.from(text).length <= maxLength,
       `text is longer than ${maxLength} characters`,

@@ -34,7 +34,7 @@ export function Button({
   isDisabled,
   isBusy,
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { background, foreground } = VARIANTS[variant];
 
   return (
@@ -51,7 +51,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} color={foreground} size={20} />
+        icon && !isLargeText && <Icon icon={icon} color={foreground} size={20} />
       )}
       <Text variant="bodyStrong" color={foreground} align="center">
         {label}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { PALETTES } from './colors';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Caption, Text } from './Text';
@@ -52,7 +53,7 @@ export function SettingsSwitchRow({
   isOn,
   onChange,
 }: SettingsSwitchRowProps): ReactNode {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isDark, isLargeText } = useTheme();
 
   return (
     <Touchable
@@ -69,8 +70,11 @@ export function SettingsSwitchRow({
       <View aria-hidden style={styles.switch}>
         <Switch
           value={isOn}
-          trackColor={{ true: colors.primary, false: colors.borderStrong }}
-          thumbColor={colors.surface}
+          trackColor={{
+            true: isDark ? PALETTES.light.hillNear : colors.primary,
+            false: colors.borderStrong,
+          }}
+          thumbColor={PALETTES.light.surface}
           ios_backgroundColor={colors.borderStrong}
         />
       </View>
