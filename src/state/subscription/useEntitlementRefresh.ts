@@ -1,20 +1,20 @@
 import { useEffect } from 'react';
+import { hasEverHadAccess } from '@/domain/entitlement';
 import { useAppContext, useStore, type AppContext } from '../AppContext';
-import { useOnboardingStage } from '../onboarding';
 import { refreshEntitlement } from './purchases';
 
 /** Keeps the cached entitlement current. Mount it once. */
 export function useEntitlementRefresh(): void {
   const context = useAppContext();
-  const { foregroundCount } = useStore();
-  // Delete all data clears the entitlement and restarts onboarding, which changes the stage.
-  const onboardingStage = useOnboardingStage();
+  const { foregroundCount, entitlement } = useStore();
+  // Delete all data empties the cache, after which a subscriber's purchase must be read again.
+  const isCacheEmpty = !hasEverHadAccess(entitlement);
 
   useEffect(
     () => context.services.billing.addPurchaseListener(() => refreshInBackground(context)),
     [context],
   );
-  useEffect(() => refreshInBackground(context), [context, foregroundCount, onboardingStage]);
+  useEffect(() => refreshInBackground(context), [context, foregroundCount, isCacheEmpty]);
 }
 
 /** After a failure the cached entitlement applies until the next refresh. */
