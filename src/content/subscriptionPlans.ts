@@ -18,7 +18,7 @@ export const STORE_RESULT_MESSAGES: Record<StoreResult, string | null> = {
   subscribed: null,
   cancelled: null,
   restored: 'Your subscription is restored.',
-  pending: 'Your purchase is waiting for approval. Everything opens as soon as it goes through.',
+  pending: 'Your purchase is waiting for approval. Everything opens when it clears.',
   refused: "The store couldn't complete the purchase. Check your store account and try again.",
   nothing_to_restore: 'No active subscription was found for this store account.',
   unavailable: STORE_UNAVAILABLE_MESSAGE,
@@ -41,10 +41,10 @@ export function formatPlanDetail(product: SubscriptionProduct, languageTag: stri
 }
 
 export function formatRenewalTerms(product: SubscriptionProduct): string {
-  const terms = `at ${formatRecurringPrice(product)} until you cancel in your store account.`;
+  const terms = `${formatRecurringPrice(product)} until you cancel.`;
   return product.freeTrial
-    ? `Free for ${formatTrialLength(product.freeTrial)}, then renews ${terms}`
-    : `Renews ${terms}`;
+    ? `${formatTrialLength(product.freeTrial)} free, then ${terms}`
+    : `Renews at ${terms}`;
 }
 
 /** `products` is empty until the store replies. */

@@ -5,7 +5,7 @@ import { formatCount } from './formatCount';
 const FREE_FEATURES_TEXT = 'Check-ins, rest, and what you wrote stay free.';
 
 const UNVERIFIED_TEXT =
-  'The app has not reached the store for over 7 days. Go online, then tap Restore purchases.';
+  'The app has not reached the store for over 7 days. Go online and try again.';
 
 /** The status in a few words, for a settings row. */
 export function formatAccessSummary(access: AccessState): string {
@@ -63,11 +63,11 @@ export function describeAccess(
 function describePeriod(isFreeTrial: boolean, endDateText: string | null): string {
   if (endDateText === null) return 'Tools and Trends are open to you. Thank you.';
   return isFreeTrial
-    ? `Your free trial runs until ${endDateText}. The plan then renews unless you cancel.`
-    : `Your plan runs until ${endDateText}, and renews unless you cancel.`;
+    ? `Your free trial runs until ${endDateText}. The plan then renews unless you have canceled.`
+    : `Your plan runs until ${endDateText}. It then renews unless you have canceled.`;
 }
 
 export function formatTrialEnd(dayCount: number): string {
   const day = ['today', 'tomorrow'][dayCount] ?? `in ${formatCount(dayCount, 'day')}`;
-  return `Your free trial ends ${day}`;
+  return `Your trial ends ${day}`;
 }

@@ -18,7 +18,7 @@ async function openSubscription({ pressControl }: Driver): Promise<void> {
 }
 
 function openPaywallFromToday({ pressControl }: Driver): Promise<void> {
-  return pressControl(/^Your free trial ends/);
+  return pressControl(/^Your trial ends/);
 }
 
 export const SUBSCRIPTION_STATES: ScreenState[] = [

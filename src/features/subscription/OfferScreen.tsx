@@ -1,12 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { StoreActions } from '@/state/subscription/useStoreActions';
 import { Horizon } from '@/ui/illustrations/Horizon';
+import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
-import { useTheme } from '@/ui/theme';
 import { StoreLinks } from './StoreLinks';
-
-const MIN_HEIGHT_FOR_HORIZON = 800;
+import { useIsCompact } from './useIsCompact';
 
 interface OfferScreenProps {
   header: ReactNode;
@@ -23,8 +21,7 @@ export function OfferScreen({
   canShowHorizon,
   children,
 }: PropsWithChildren<OfferScreenProps>): ReactNode {
-  const { isLargeText } = useTheme();
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_HORIZON || isLargeText;
+  const isCompact = useIsCompact();
   const links = <StoreLinks actions={actions} />;
 
   return (
@@ -32,10 +29,10 @@ export function OfferScreen({
       header={header}
       hero={canShowHorizon && !isCompact && <Horizon />}
       footer={
-        <>
-          {footer}
+        <Column gap="none">
+          <Column gap="sm">{footer}</Column>
           {!isCompact && links}
-        </>
+        </Column>
       }
     >
       {children}

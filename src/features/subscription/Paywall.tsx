@@ -1,25 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CrisisLink } from '@/components/CrisisButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { PAYWALL_BENEFITS } from '@/content/subscriptionPlans';
 import { useAccessState } from '@/state/subscription/entitlement';
 import { useStoreActions } from '@/state/subscription/useStoreActions';
-import { Button } from '@/ui/Button';
 import { HeaderBar } from '@/ui/HeaderBar';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+import { SIZE, SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
 import { AccessStatus } from './AccessStatus';
 import { OfferScreen } from './OfferScreen';
 import { PlanList } from './PlanList';
 import { PurchaseFooter } from './PurchaseFooter';
+import { useIsCompact } from './useIsCompact';
 import { usePlanSelection } from './usePlanSelection';
+
+const RECORDS_LABEL = 'Your records';
 
 /** The offer for a user without a subscription. In a tab it has no Close button. */
 export function Paywall({ placement }: { placement: 'tab' | 'stack' }): ReactNode {
-  const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const plans = usePlanSelection();
   const actions = useStoreActions();
   const isUnverified = useAccessState().kind === 'unverified';
@@ -29,7 +36,7 @@ export function Paywall({ placement }: { placement: 'tab' | 'stack' }): ReactNod
       canShowHorizon={!isUnverified}
       header={
         placement === 'tab' ? (
-          <HeaderBar trailing={<CrisisLink />} />
+          <HeaderBar leading={<RecordsLink />} trailing={<CrisisLink />} />
         ) : (
           <ScreenHeader exit="close" trailing={<CrisisLink />} />
         )
@@ -38,14 +45,31 @@ export function Paywall({ placement }: { placement: 'tab' | 'stack' }): ReactNod
       footer={<PurchaseFooter plans={plans} actions={actions} />}
     >
       <Heading>Keep your tools and trends</Heading>
-      {isUnverified ? <AccessStatus /> : <BenefitList />}
+      {isUnverified && <AccessStatus />}
+      {!isUnverified && !isCompact && <BenefitList />}
       <PlanList plans={plans} />
-      <Button
-        variant="text"
-        label="Open your records"
-        onPress={() => navigation.navigate('YourRecords')}
-      />
+      {/* When space is short, the prices come first, so that they are visible with the button. */}
+      {!isUnverified && isCompact && <BenefitList />}
+      {placement === 'stack' && <RecordsLink />}
     </OfferScreen>
+  );
+}
+
+function RecordsLink(): ReactNode {
+  const navigation = useNavigation();
+  const { isLargeText } = useTheme();
+
+  return (
+    <Touchable
+      label={RECORDS_LABEL}
+      onPress={() => navigation.navigate('YourRecords')}
+      style={styles.link}
+    >
+      {!isLargeText && <Icon icon={FolderHeart} color="primary" size={18} />}
+      <Text variant="barLabel" color="primary">
+        {RECORDS_LABEL}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -61,3 +85,13 @@ function BenefitList(): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    minHeight: SIZE.minTouchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -95,6 +95,6 @@ function PlanPlaceholder({ isLoading }: { isLoading: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // About the height of two plans, so that the layout holds still when they arrive.
+  // About the height of two plans, so that the layout does not shift when they load.
   placeholder: { minHeight: 116, justifyContent: 'center', gap: SPACING.sm },
 });

@@ -18,7 +18,6 @@ export function StoreLinks({ actions }: { actions: StoreActions }): ReactNode {
 
   return (
     <>
-      {openUrl.isError && <Notice kind="info" message={`You can read the terms at ${termsUrl}`} />}
       <View style={styles.links}>
         <StoreLink
           label="Restore purchases"
@@ -28,6 +27,7 @@ export function StoreLinks({ actions }: { actions: StoreActions }): ReactNode {
         {termsUrl !== null && <StoreLink label="Terms" onPress={() => openUrl.mutate(termsUrl)} />}
         <StoreLink label="Privacy" onPress={() => navigation.navigate('Privacy')} />
       </View>
+      {openUrl.isError && <Notice kind="info" message={`You can read the terms at ${termsUrl}`} />}
     </>
   );
 }

@@ -2,8 +2,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { NotificationPermissionNotice } from '@/components/NotificationPermissionNotice';
 import { SaveError } from '@/components/SaveError';
+import { getReminderRange } from '@/domain/reminderSchedule';
 import { useStore } from '@/state/AppContext';
-import { useCheckIn } from '@/state/checkIns/checkInQueries';
+import { useCheckInsInRange } from '@/state/checkIns/checkInQueries';
 import { useDateFormat } from '@/state/dateFormat';
 import { useDeviceSettings } from '@/state/deviceSettings';
 import { useProfile } from '@/state/profile';
@@ -19,9 +20,12 @@ import { useTheme } from '@/ui/theme';
 
 /** Offers the reminder after a check-in, until the user answers once. */
 export function ReminderOffer(): ReactNode {
-  const checkIn = useCheckIn(useStore().currentLocalDate);
+  const { currentLocalDate } = useStore();
+  // useReminderSync keeps this query loaded, so the offer appears with the rest of Today.
+  const checkIns = useCheckInsInRange(getReminderRange(currentLocalDate));
+  const isCheckedIn = checkIns?.some(({ localDate }) => localDate === currentLocalDate);
   const { hasCaringEnded } = useProfile();
-  return checkIn && !hasCaringEnded ? <OfferOrConfirmation /> : null;
+  return isCheckedIn && !hasCaringEnded ? <OfferOrConfirmation /> : null;
 }
 
 function OfferOrConfirmation(): ReactNode {
@@ -41,8 +45,10 @@ function OfferOrConfirmation(): ReactNode {
   return (
     <OfferCard description={`One quiet note at ${timeText}, only on days without a check-in.`}>
       <SaveError isVisible={setEnabled.isError} />
-      <Button variant="secondary" label="Remind me" onPress={() => setEnabled.mutate(true)} />
-      <Button variant="text" label="No thanks" onPress={() => setEnabled.mutate(false)} />
+      <Row canWrap justify="space-evenly">
+        <Button variant="secondary" label="Remind me" onPress={() => setEnabled.mutate(true)} />
+        <Button variant="text" label="No thanks" onPress={() => setEnabled.mutate(false)} />
+      </Row>
     </OfferCard>
   );
 }
@@ -62,7 +68,7 @@ function OfferCard({
           <Caption>{description}</Caption>
         </Column>
       </Row>
-      <Column gap="xs">{children}</Column>
+      {children}
     </Card>
   );
 }

@@ -25,7 +25,7 @@ export function TrialNotice(): ReactNode {
         icon={CalendarCheck}
         tone="support"
         title={formatTrialEnd(countDaysBetween(currentLocalDate, endLocalDate))}
-        description="You won't be charged, and check-ins stay free. See the plans if you like."
+        description="You won't be charged, and check-ins stay free."
         onPress={() => navigation.navigate('Paywall')}
       />
     </RowGroup>
