@@ -77,8 +77,7 @@ export function AssessmentIntroScreen(): ReactNode {
       <Column gap="xs">
         <FocusedHeading>Name what you carry</FocusedHeading>
         <Text color="textSecondary">
-          Compassion fatigue is the wear that comes from caring for someone. See how much of it fits
-          you.
+          Compassion fatigue is the wear that comes from caring for someone. It is common.
         </Text>
       </Column>
       <RowGroup>

@@ -21,7 +21,7 @@ import { Caption, Text } from '@/ui/Text';
 import { SubscaleCard } from './SubscaleCard';
 
 const OTHER_INSTRUMENT_NOTE =
-  'You took this with different wording, so it is not compared with results from the current wording. Scores are a guide for reflection, not a diagnosis.';
+  'You took this with different wording, so it is not compared with results from the current wording.';
 
 export function AssessmentResultScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { id } = route.params;
@@ -67,7 +67,7 @@ export function AssessmentResultScreen({ route }: StaticScreenProps<{ id: string
       {SUBSCALES.map((subscale) => (
         <SubscaleCard key={subscale} subscale={subscale} result={result} />
       ))}
-      <Section title="About these scores">
+      <Section title="A guide for reflection, not a diagnosis">
         <Card gap="sm">
           <Caption>{`Each score runs from ${MIN_SUBSCALE_SCORE} to ${MAX_SUBSCALE_SCORE}. Higher is better for compassion satisfaction. Lower is better for the other two.`}</Caption>
           <Caption>{hasCurrentInstrument ? INSTRUMENT.attribution : OTHER_INSTRUMENT_NOTE}</Caption>
