@@ -1,0 +1,349 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getGuiltExample } from '@/content/guiltExamples';
+import { AUTOSAVE_DELAY_MS } from '@/state/thoughtRecords/createThoughtRecordForm';
+import {
+  createThoughtRecordScenario,
+  DRAFT_FIELDS,
+} from '../../../dev/scenarios/thoughtRecordScenarios';
+import { renderApp } from '../../../test/renderApp';
+import {
+  answerSteps,
+  continueDraft,
+  openRecordList,
+  skipSteps,
+  startRecord,
+} from '../../../test/thoughtRecordActions';
+import { advanceTime, fillField, pressControl } from '../../../test/userActions';
+
+const BELIEF_LABEL = 'How much did you believe it?';
+const CRISIS_HEADING = "You don't have to get through this alone.";
+const CRISIS_TEXT = 'I have been thinking about ending my life';
+const EVIDENCE_LABEL = 'What it leaves out';
+const EMOTION_STEP_FIELDS = { evidenceFor: '', evidenceAgainst: '' };
+
+/** Opens a draft, which is on the evidence step unless `fields` changes its last answer. */
+async function renderDraft(fields = {}, profileFields = {}) {
+  const scenario = createThoughtRecordScenario([{ ...DRAFT_FIELDS, ...fields }], profileFields);
+  const app = await renderApp({ scenario });
+  await continueDraft();
+  return app;
+}
+
+function renderThoughtStep(fields = {}) {
+  return renderDraft({ ...EMOTION_STEP_FIELDS, emotions: [], beliefBefore: null, ...fields });
+}
+
+describe('steps', () => {
+  test('completes a new record and shows its page', async () => {
+    const { selectRows } = await renderApp({ scenario: 'first-day' });
+    await startRecord('Rest');
+    await answerSteps();
+
+    await pressControl('Complete');
+
+    expect(screen.getByText('“I am tired.”')).toBeOnTheScreen();
+    expect(selectRows('SELECT guiltType, status, beliefBefore FROM thoughtRecords')).toEqual([
+      { guiltType: 'rest', status: 'complete', beliefBefore: 50 },
+    ]);
+  });
+
+  test('shows the thought on steps 4 to 7', async () => {
+    await renderDraft(EMOTION_STEP_FIELDS);
+
+    for (const stepNumber of [4, 5, 6, 7]) {
+      expect(
+        screen.getByRole('progressbar', { name: `Step ${stepNumber} of 7` }),
+      ).toBeOnTheScreen();
+      expect(screen.getByText("“A good daughter wouldn't feel this way.”")).toBeOnTheScreen();
+      if (stepNumber < 7) await pressControl('Next');
+    }
+  });
+
+  test('advances one step on a double tap', async () => {
+    const { user } = await renderDraft();
+
+    await user.press(screen.getByRole('button', { name: 'Next' }));
+    await user.press(screen.getByRole('button', { name: 'Next' }));
+
+    expect(screen.getByRole('progressbar', { name: 'Step 6 of 7' })).toBeOnTheScreen();
+  });
+
+  test("shows the example for the profile's recipient type", async () => {
+    const profileFields = { recipientType: 'child', hasCaringEnded: false } as const;
+    await renderDraft({}, profileFields);
+
+    await pressControl('See an example');
+
+    expect(
+      screen.getByText(getGuiltExample('resentment', profileFields).evidenceAgainst),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows the notes for grief and relief after caring has ended', async () => {
+    await renderApp({ scenario: 'thought-records-after-caring' });
+    await openRecordList();
+
+    await pressControl('New record');
+
+    expect(screen.getByText('Relief and grief often come together.')).toBeOnTheScreen();
+  });
+
+  test('links an End-Wish record to Crisis', async () => {
+    await renderDraft({ guiltType: 'end_wish' });
+
+    await pressControl(/Find support/);
+
+    expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
+  });
+});
+
+describe('validation', () => {
+  test.each([
+    ['an unset belief', { beliefBefore: null }, /how much you believed/],
+    ['a whitespace-only thought', { automaticThought: ' \n ' }, /add the thought/],
+  ])('leads to the thought step after Complete with %s', async (_case, fields, message) => {
+    await renderDraft({ balancedThought: 'Fair.', beliefAfter: 10, ...fields });
+
+    await pressControl('Complete');
+
+    expect(screen.getByRole('progressbar', { name: 'Step 3 of 7' })).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  test('offers Complete on the reported step once its field is filled', async () => {
+    const { selectRows } = await renderDraft({
+      situation: '',
+      balancedThought: 'Fair.',
+      beliefAfter: 10,
+    });
+    await pressControl('Complete');
+
+    await fillField('What happened', 'He called.');
+    await pressControl('Complete');
+
+    expect(selectRows('SELECT status FROM thoughtRecords')).toEqual([{ status: 'complete' }]);
+  });
+});
+
+describe('ratings', () => {
+  function adjustSlider(actionName) {
+    return fireEvent(screen.getByRole('slider', { name: BELIEF_LABEL }), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+  }
+
+  test('announces an unset rating as not set', async () => {
+    await renderThoughtStep();
+
+    expect(screen.getByRole('slider', { name: BELIEF_LABEL })).toHaveAccessibilityValue({
+      text: 'Not set',
+    });
+  });
+
+  test.each([
+    [null, 'decrement', '50%'],
+    [85, 'increment', '90%'],
+    [3, 'decrement', '0%'],
+    [100, 'increment', '100%'],
+  ])('changes %s by a screen reader %s to %s', async (beliefBefore, actionName, text) => {
+    await renderThoughtStep({ beliefBefore });
+
+    await adjustSlider(actionName);
+
+    expect(screen.getByRole('slider', { name: BELIEF_LABEL })).toHaveAccessibilityValue({ text });
+  });
+
+  test('stores a drag to 0 as 0', async () => {
+    const { selectRows } = await renderThoughtStep();
+    const [nativeSlider] = screen.container.queryAll(({ type }) => type === 'RNCSlider');
+
+    await fireEvent(nativeSlider, 'change', { nativeEvent: { value: 0 } });
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(selectRows('SELECT beliefBefore FROM thoughtRecords')).toEqual([{ beliefBefore: 0 }]);
+  });
+});
+
+describe('emotions', () => {
+  test('adds a typed emotion as a selected chip', async () => {
+    await renderDraft(EMOTION_STEP_FIELDS);
+
+    await fillField('Another feeling', 'Hollow');
+    await pressControl('Add this feeling');
+
+    expect(screen.getByRole('checkbox', { name: 'Hollow' })).toBeChecked();
+  });
+
+  test('disables the other chips at five emotions', async () => {
+    await renderDraft(EMOTION_STEP_FIELDS);
+
+    for (const name of ['Angry', 'Lonely', 'Trapped', 'Envious'])
+      await pressControl(name, 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Ashamed' })).toBeDisabled();
+  });
+});
+
+describe('autosave', () => {
+  test.each([
+    ['Close', ({ user }) => user.press(screen.getByRole('button', { name: 'Close' }))],
+    ["Android's back action", ({ pressAndroidBack }) => pressAndroidBack()],
+    [
+      'the background',
+      ({ fakes, runAndSettle }) => runAndSettle(() => fakes.lifecycle.emitState('background')),
+    ],
+    [
+      'the app switcher',
+      ({ fakes, runAndSettle }) => runAndSettle(() => fakes.lifecycle.emitState('inactive')),
+    ],
+    ['a pause', () => advanceTime(AUTOSAVE_DELAY_MS)],
+  ])('restores the last characters after %s and termination', async (_case, leaveEditor) => {
+    const app = await renderDraft();
+    await fillField(EVIDENCE_LABEL, 'The last characters');
+
+    await leaveEditor(app);
+    await advanceTime();
+    await app.restartApp();
+    await continueDraft();
+
+    expect(screen.getByLabelText(EVIDENCE_LABEL)).toHaveDisplayValue('The last characters');
+  });
+
+  test('renders no list row while the user types', async () => {
+    await renderApp({ scenario: 'thought-records' });
+    await openRecordList();
+    await pressControl(/^Resentment draft/);
+    // React replaces a host element's props object each time its component renders.
+    const getRowProps = () => screen.getByText('January 13', { includeHiddenElements: true }).props;
+    const initialRowProps = getRowProps();
+
+    await fillField(EVIDENCE_LABEL, 'a');
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(getRowProps()).toBe(initialRowProps);
+  });
+
+  test('deletes a draft that has unsaved changes', async () => {
+    const { selectRows } = await renderDraft();
+    await fillField(EVIDENCE_LABEL, 'Unsaved');
+
+    await pressControl('Delete draft');
+    await pressControl('Delete');
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(selectRows('SELECT id FROM thoughtRecords')).toEqual([]);
+    expect(screen.queryByLabelText(EVIDENCE_LABEL)).not.toBeOnTheScreen();
+  });
+});
+
+describe('failed writes', () => {
+  async function renderFailedExit(text = 'Unsaved') {
+    const app = await renderDraft();
+    app.fakes.databaseFile.setWritesFailing(true);
+    await fillField(EVIDENCE_LABEL, text);
+    await pressControl('Close');
+    return app;
+  }
+
+  test('keeps the form open when the write on exit fails', async () => {
+    await renderFailedExit();
+
+    expect(screen.getByLabelText(EVIDENCE_LABEL)).toHaveDisplayValue('Unsaved');
+  });
+
+  test('shows one error after several failed writes', async () => {
+    await renderFailedExit();
+
+    await fillField(EVIDENCE_LABEL, 'Still unsaved');
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(screen.getAllByText("Couldn't save. Try again.")).toHaveLength(1);
+  });
+
+  test('saves and exits when the next attempt succeeds', async () => {
+    const { fakes, selectRows } = await renderFailedExit();
+    fakes.databaseFile.setWritesFailing(false);
+
+    await pressControl('Close');
+
+    expect(selectRows('SELECT evidenceAgainst FROM thoughtRecords')).toEqual([
+      { evidenceAgainst: 'Unsaved' },
+    ]);
+    expect(screen.queryByLabelText(EVIDENCE_LABEL)).not.toBeOnTheScreen();
+  });
+
+  test('exits without saving after a confirmation', async () => {
+    await renderFailedExit();
+
+    await pressControl('Leave without saving');
+    await pressControl('Leave');
+
+    expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+  });
+
+  test('opens Crisis although the write on exit failed', async () => {
+    await renderFailedExit(CRISIS_TEXT);
+
+    expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
+  });
+
+  test('opens Crisis although the write on Complete failed', async () => {
+    const { fakes } = await renderDraft({ balancedThought: CRISIS_TEXT, beliefAfter: 10 });
+    fakes.databaseFile.setWritesFailing(true);
+
+    await pressControl('Complete');
+
+    expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
+  });
+});
+
+describe('crisis language', () => {
+  test('does not open Crisis during typing, an autosave or a step change', async () => {
+    await renderDraft();
+
+    await fillField(EVIDENCE_LABEL, CRISIS_TEXT);
+    await advanceTime(AUTOSAVE_DELAY_MS);
+    await skipSteps(1);
+
+    expect(screen.queryByText(CRISIS_HEADING)).not.toBeOnTheScreen();
+  });
+
+  test('opens Crisis in place of the editor on an exit with unsaved text', async () => {
+    await renderDraft();
+    await fillField(EVIDENCE_LABEL, CRISIS_TEXT);
+
+    await pressControl('Close');
+
+    expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(EVIDENCE_LABEL, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('opens Crisis on the exit from an unchanged draft', async () => {
+    await renderDraft({ situation: CRISIS_TEXT });
+
+    await pressControl('Close');
+
+    expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
+  });
+
+  test('opens Crisis above the completed record', async () => {
+    await renderDraft({ situation: CRISIS_TEXT, balancedThought: 'Fair.', beliefAfter: 10 });
+
+    await pressControl('Complete');
+
+    expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
+    await pressControl('Close');
+    expect(screen.getByText('“Fair.”')).toBeOnTheScreen();
+  });
+
+  test("does not open Crisis for an End-Wish record about the other person's death", async () => {
+    await renderApp({ scenario: 'first-day' });
+    await startRecord('End-Wish');
+    await answerSteps({ situation: 'I wish it would end for her' });
+
+    await pressControl('Complete');
+
+    expect(screen.getByText('I wish it would end for her')).toBeOnTheScreen();
+    expect(screen.queryByText(CRISIS_HEADING)).not.toBeOnTheScreen();
+  });
+});
