@@ -93,7 +93,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
     spouse: {
       situation:
         'We were late for the clinic. She was struggling with her buttons, and I said, "Oh, just let me do it."',
-      thought: "I make her feel like a burden. I'm a terrible partner.",
+      thought: "I made her feel small. I'm a terrible partner.",
       emotions: 'Ashamed 85%, sad 70%.',
       evidenceFor: 'My voice was sharp, and she was quiet in the car.',
       evidenceAgainst:

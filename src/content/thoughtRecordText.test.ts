@@ -5,8 +5,8 @@ test.each([
   [80, 85, 'It feels closer right now.'],
   [80, 80, 'You gave it a fair hearing.'],
   [80, 61, 'The thought eased a little.'],
-  [80, 60, 'The thought loosened its grip.'],
-  [80, 0, 'The thought loosened its grip.'],
+  [80, 60, 'The thought lost some of its grip.'],
+  [80, 0, 'The thought lost some of its grip.'],
 ])('describes a belief of %s, then %s, as "%s"', (beliefBefore, beliefAfter, expectedHeadline) => {
   expect(describeBeliefChange({ beliefBefore, beliefAfter }).headline).toBe(expectedHeadline);
 });

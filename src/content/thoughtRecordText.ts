@@ -28,7 +28,7 @@ export function describeBeliefChange({
   if (beliefBefore === null || beliefAfter === null) {
     return {
       headline: 'You looked at a hard thought.',
-      detail: 'Your fairer words are here for the next time it comes.',
+      detail: 'If it comes back, your answer is here.',
     };
   }
   if (beliefAfter > beliefBefore) {
@@ -52,7 +52,7 @@ export function describeBeliefChange({
     };
   }
   return {
-    headline: 'The thought loosened its grip.',
-    detail: 'It may come back. When it does, your answer is here.',
+    headline: 'The thought lost some of its grip.',
+    detail: 'If it comes back, your answer is here.',
   };
 }

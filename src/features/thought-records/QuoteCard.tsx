@@ -3,6 +3,7 @@ import { Card } from '@/ui/Card';
 import type { Tone } from '@/ui/colors';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 const MAX_PREVIEW_LENGTH = 120;
@@ -15,6 +16,7 @@ interface QuoteCardProps {
 
 /** Repeats an earlier answer. A long one is shortened until pressed, to leave room for the step. */
 export function QuoteCard({ label, text, tone }: QuoteCardProps): ReactNode {
+  const { isLargeText, isSmallScreen } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const quote = `“${text.trim()}”`;
   const isLong = quote.length > MAX_PREVIEW_LENGTH || quote.includes('\n');
@@ -38,7 +40,7 @@ export function QuoteCard({ label, text, tone }: QuoteCardProps): ReactNode {
           </Column>
         </Touchable>
       ) : (
-        <Text variant="heading">{quote}</Text>
+        <Text variant={isLargeText || isSmallScreen ? 'captionStrong' : 'heading'}>{quote}</Text>
       )}
     </Card>
   );

@@ -6,7 +6,7 @@ import { InlineButton } from './InlineButton';
 
 const LABELS: Partial<Record<GuiltType, string>> = {
   end_wish: 'Too heavy to hold alone? Find support',
-  patient: 'Physical harm is never okay. If it has happened, or you fear it could, get help now',
+  patient: 'Physical harm is never okay. If that has happened, or you fear it could, get help now',
 };
 
 /** A link to Crisis, for the guilt types that have one. */

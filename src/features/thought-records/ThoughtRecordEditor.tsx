@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useConfirmDialog } from '@/components/ConfirmDialog';
@@ -18,10 +19,11 @@ import { Button } from '@/ui/Button';
 import { Spacer } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { useDoubleTapGuard } from '@/ui/useDoubleTapGuard';
-import { DeleteRecordButton } from './DeleteRecordButton';
+import { InlineButton } from './InlineButton';
 import { AnswerStepContent } from './steps/AnswerStepContent';
 import { GuiltTypeStep } from './steps/GuiltTypeStep';
 import { SupportLink } from './SupportLink';
+import { useDeleteDialog } from './useDeleteDialog';
 import { useSaveBeforeExit } from './useSaveBeforeExit';
 
 interface ThoughtRecordEditorProps {
@@ -35,6 +37,7 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
   const showConfirmDialog = useConfirmDialog();
   const guardDoubleTap = useDoubleTapGuard();
   const form = useThoughtRecordForm(record);
+  const showDeleteDialog = useDeleteDialog('draft', form.deleteRecord);
   const [step, setStep] = useState(initialStep);
   const [reportedField, setReportedField] = useState<RequiredField | null>(null);
   const isCompleting = useRef(false);
@@ -87,7 +90,8 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
     });
   }
 
-  const isSaved = form.hasStoredContent && !form.hasWriteError;
+  const hasSupportLink = guiltType === 'end_wish' || step === 'situation';
+  const savedLabel = wasComplete && !missingField ? 'Saved' : 'Draft saved';
   // Once Complete has led back to a step, the user need not page forward again.
   const canCompleteEarly = nextStep && (wasComplete || reportedField !== null) && !missingField;
 
@@ -137,14 +141,19 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
           input={input}
           onChange={form.updateInput}
           missingField={reportedField && missingField}
-          saveStatus={isSaved ? (wasComplete && !missingField ? 'Saved' : 'Draft saved') : null}
+          saveStatus={form.hasStoredContent && !form.hasWriteError ? savedLabel : null}
         />
       )}
       {wasComplete && missingField && <Notice kind="info" message={REVERTED_TO_DRAFT_MESSAGE} />}
       <Spacer />
-      {guiltType && <SupportLink guiltType={guiltType} />}
+      {guiltType && hasSupportLink && <SupportLink guiltType={guiltType} />}
       {record?.status === 'draft' && (
-        <DeleteRecordButton noun="draft" onDelete={form.deleteRecord} />
+        <InlineButton
+          label="Delete draft"
+          icon={Trash}
+          color="textSecondary"
+          onPress={showDeleteDialog}
+        />
       )}
     </StepScreen>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { THOUGHT_RECORD_PAGE_SIZE } from '@/state/thoughtRecords/useThoughtRecordList';
 import { seedExpiredTrial } from '../../../dev/scenarios/seed';
 import {
@@ -7,7 +7,15 @@ import {
 } from '../../../dev/scenarios/thoughtRecordScenarios';
 import { renderApp } from '../../../test/renderApp';
 import { continueDraft, openRecordList, startRecord } from '../../../test/thoughtRecordActions';
-import { fillField, pressControl } from '../../../test/userActions';
+import { advanceTime, fillField, pressControl } from '../../../test/userActions';
+
+// Jest has no layout. With rows of height 0, the end of the list is always visible.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 150 }),
+}));
 
 const ROW_NAME = /, January \d+$/;
 
@@ -73,6 +81,18 @@ describe('list', () => {
     await pressControl('Guilt thought records');
 
     expect(fakes.databaseFile.readRowCount).toBe(THOUGHT_RECORD_PAGE_SIZE);
+  });
+
+  test('reads the next page at the end of the list', async () => {
+    const { fakes } = await renderList(
+      createThoughtRecordScenario(Array(THOUGHT_RECORD_PAGE_SIZE + 2).fill({})),
+    );
+    fakes.databaseFile.readRowCount = 0;
+
+    await fireEvent(screen.getByRole('radio', { name: 'All' }), 'endReached');
+    await advanceTime();
+
+    expect(fakes.databaseFile.readRowCount).toBe(2);
   });
 
   test('has no draft after an exit that follows only the choice of a type', async () => {

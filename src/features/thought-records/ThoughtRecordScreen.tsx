@@ -23,7 +23,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Caption, Text } from '@/ui/Text';
 import { AnswerRows } from './AnswerRows';
-import { DeleteRecordButton } from './DeleteRecordButton';
+import { useDeleteDialog } from './useDeleteDialog';
 import { GUILT_TYPE_ICONS } from './guiltTypeIcons';
 import { RatingChanges } from './RatingChanges';
 import { SupportLink } from './SupportLink';
@@ -41,6 +41,7 @@ function ThoughtRecordPage({ record }: { record: ThoughtRecord }): ReactNode {
   const navigation = useNavigation();
   const { hasCaringEnded } = useProfile();
   const deletion = useAction(deleteThoughtRecord);
+  const showDeleteDialog = useDeleteDialog('record', () => deletion.mutateAsync(record.id));
   const date = useRecordDate(record);
   const { id, guiltType, balancedThought } = record;
   const { headline, detail } = describeBeliefChange(record);
@@ -59,6 +60,7 @@ function ThoughtRecordPage({ record }: { record: ThoughtRecord }): ReactNode {
   return (
     <Screen
       header={<ScreenHeader title={date} />}
+      contentKey={record.status}
       footer={isDraft && <Button label="Continue draft" onPress={continueDraft} />}
     >
       <Row>
@@ -100,7 +102,7 @@ function ThoughtRecordPage({ record }: { record: ThoughtRecord }): ReactNode {
         <AnswerRows record={record} onEditStep={editStep} />
       </Section>
       <Button variant="secondary" label="Edit record" onPress={() => editStep('guiltType')} />
-      <DeleteRecordButton noun="record" onDelete={() => deletion.mutateAsync(id)} />
+      <Button variant="dangerText" label="Delete record" onPress={showDeleteDialog} />
     </Screen>
   );
 }

@@ -2,12 +2,14 @@ import type { ComponentType, ReactNode } from 'react';
 import { getGuiltExample } from '@/content/guiltExamples';
 import { getGuiltPrompts } from '@/content/guiltPrompts';
 import { GUILT_TYPE_NAMES } from '@/content/guiltTypes';
-import { formatThoughtLabel } from '@/content/thoughtRecordText';
+import { formatThoughtLabel, MISSING_FIELD_MESSAGES } from '@/content/thoughtRecordText';
 import { isBlank } from '@/domain/text';
-import { THOUGHT_RECORD_STEPS } from '@/domain/thoughtRecordSteps';
+import { REQUIRED_FIELD_STEPS, THOUGHT_RECORD_STEPS } from '@/domain/thoughtRecordSteps';
 import { useProfile } from '@/state/profile';
 import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { useTheme } from '@/ui/theme';
 import { GUILT_TYPE_ICONS } from '../guiltTypeIcons';
 import { QuoteCard } from '../QuoteCard';
 import { EmotionsStep } from './EmotionsStep';
@@ -25,7 +27,7 @@ const STEP_COMPONENTS: Record<AnswerStep, ComponentType<StepProps>> = {
   outcome: OutcomeStep,
 };
 
-interface AnswerStepContentProps extends Omit<StepProps, 'prompts'> {
+interface AnswerStepContentProps extends Omit<StepProps, 'prompts' | 'exampleDisclosure'> {
   step: AnswerStep;
   saveStatus: string | null;
 }
@@ -34,17 +36,25 @@ interface AnswerStepContentProps extends Omit<StepProps, 'prompts'> {
 export function AnswerStepContent({
   step,
   saveStatus,
+  missingField,
   ...stepProps
 }: AnswerStepContentProps): ReactNode {
   const profile = useProfile();
+  const { isLargeText, isSmallScreen } = useTheme();
   const { guiltType, input } = stepProps;
   const { automaticThought, beliefBefore } = input;
   const StepComponent = STEP_COMPONENTS[step];
   const isAfterThoughtStep =
     THOUGHT_RECORD_STEPS.indexOf(step) > THOUGHT_RECORD_STEPS.indexOf('thought');
 
+  // With little room, a message beside its field would be outside the viewport.
+  const isMessageAtTop = isLargeText || isSmallScreen;
+
   return (
     <>
+      {isMessageAtTop && missingField && REQUIRED_FIELD_STEPS[missingField] === step && (
+        <Notice kind="error" message={MISSING_FIELD_MESSAGES[missingField]} />
+      )}
       {isAfterThoughtStep && !isBlank(automaticThought) ? (
         <QuoteCard label={formatThoughtLabel(beliefBefore)} text={automaticThought} tone="guilt" />
       ) : (
@@ -56,11 +66,17 @@ export function AnswerStepContent({
           />
         </Row>
       )}
-      <StepComponent {...stepProps} prompts={getGuiltPrompts(guiltType, profile.hasCaringEnded)} />
-      <ExampleDisclosure
-        step={step}
-        example={getGuiltExample(guiltType, profile)}
-        saveStatus={saveStatus}
+      <StepComponent
+        {...stepProps}
+        prompts={getGuiltPrompts(guiltType, profile.hasCaringEnded)}
+        missingField={isMessageAtTop ? null : missingField}
+        exampleDisclosure={
+          <ExampleDisclosure
+            step={step}
+            example={getGuiltExample(guiltType, profile)}
+            saveStatus={saveStatus}
+          />
+        }
       />
     </>
   );

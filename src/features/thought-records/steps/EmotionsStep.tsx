@@ -12,7 +12,13 @@ import { RatingCard } from './RatingCard';
 import { StepHeading } from './StepHeading';
 import type { StepProps } from './StepProps';
 
-export function EmotionsStep({ guiltType, input, prompts, onChange }: StepProps): ReactNode {
+export function EmotionsStep({
+  guiltType,
+  input,
+  prompts,
+  exampleDisclosure,
+  onChange,
+}: StepProps): ReactNode {
   const { emotions, pendingEmotionName } = input;
   const suggestedNames = getSuggestedEmotions(guiltType, useProfile().hasCaringEnded);
   const customNames = emotions
@@ -55,6 +61,7 @@ export function EmotionsStep({ guiltType, input, prompts, onChange }: StepProps)
   return (
     <>
       <StepHeading question="What did you feel?" prompt={prompts.emotions} />
+      {exampleDisclosure}
       <ChipGroup role="group" label="Feelings">
         {[...suggestedNames, ...customNames].map(renderChip)}
       </ChipGroup>

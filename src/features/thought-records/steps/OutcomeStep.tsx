@@ -7,18 +7,19 @@ import { RatingCard } from './RatingCard';
 import { StepHeading } from './StepHeading';
 import type { StepProps } from './StepProps';
 
-export function OutcomeStep({ input, onChange }: StepProps): ReactNode {
+export function OutcomeStep({ input, exampleDisclosure, onChange }: StepProps): ReactNode {
   const strongestEmotion = findStrongestEmotion(listEmotions(input));
 
   return (
     <>
-      {!isBlank(input.balancedThought) && (
-        <QuoteCard label="Your fairer thought" text={input.balancedThought} tone="primary" />
-      )}
       <StepHeading
         question="How does it sit now?"
         prompt="Any answer is fine, even if nothing has changed."
       />
+      {exampleDisclosure}
+      {!isBlank(input.balancedThought) && (
+        <QuoteCard label="Your fairer thought" text={input.balancedThought} tone="primary" />
+      )}
       <RatingCard
         label="How much do you believe the first thought now?"
         scale="belief"

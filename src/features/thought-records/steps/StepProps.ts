@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { GuiltPrompts } from '@/content/guiltPrompts';
 import type { GuiltType, RequiredField } from '@/domain/thoughtRecord';
 import type { ThoughtRecordInput } from '@/domain/thoughtRecordInput';
@@ -7,6 +8,8 @@ export interface StepProps {
   guiltType: GuiltType;
   input: ThoughtRecordInput;
   prompts: GuiltPrompts;
+  /** Each step places it where it is visible without scrolling. */
+  exampleDisclosure: ReactNode;
   onChange: (changes: Partial<ThoughtRecordInput>) => void;
   /** The field that blocks Complete, once the user has pressed it. */
   missingField: RequiredField | null;

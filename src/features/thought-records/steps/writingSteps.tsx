@@ -19,6 +19,7 @@ export function SituationStep(props: StepProps): ReactNode {
         field="situation"
         placeholder="Where you were, and what was going on"
       />
+      {props.exampleDisclosure}
     </>
   );
 }
@@ -34,6 +35,7 @@ export function ThoughtStep(props: StepProps): ReactNode {
         field="automaticThought"
         placeholder="The one thought that stings most"
       />
+      {props.exampleDisclosure}
       {missingField === 'beliefBefore' && (
         <Notice kind="error" message={MISSING_FIELD_MESSAGES.beliefBefore} />
       )}
@@ -54,8 +56,9 @@ export function EvidenceStep(props: StepProps): ReactNode {
     <>
       <StepHeading
         question="Is it the whole story?"
-        prompt="Your feelings are real. It is the judgment that we are checking."
+        prompt="Check the judgment, not the feeling."
       />
+      {props.exampleDisclosure}
       <Column gap="xxs">
         <Heading variant="bodyStrong">What makes it seem true?</Heading>
         <Caption>{prompts.evidenceFor}</Caption>
@@ -90,6 +93,7 @@ export function BalancedThoughtStep(props: StepProps): ReactNode {
         field="balancedThought"
         placeholder="It needn't be cheerful, only true"
       />
+      {props.exampleDisclosure}
       {!isBlank(input.evidenceAgainst) && (
         <Card gap="xs">
           <Text variant="label" color="textSecondary">
