@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { getGuiltExample } from '@/content/guiltExamples';
 import { getGuiltPrompts } from '@/content/guiltPrompts';
 import { GUILT_TYPE_NAMES } from '@/content/guiltTypes';
-import { formatThoughtLabel, MISSING_FIELD_MESSAGES } from '@/content/thoughtRecordText';
+import { MISSING_FIELD_MESSAGES } from '@/content/thoughtRecordText';
 import { isBlank } from '@/domain/text';
 import { REQUIRED_FIELD_STEPS, THOUGHT_RECORD_STEPS } from '@/domain/thoughtRecordSteps';
 import { useProfile } from '@/state/profile';
@@ -11,11 +11,11 @@ import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { useTheme } from '@/ui/theme';
 import { GUILT_TYPE_ICONS } from '../guiltTypeIcons';
-import { QuoteCard } from '../QuoteCard';
 import { EmotionsStep } from './EmotionsStep';
 import { ExampleDisclosure, type AnswerStep } from './ExampleDisclosure';
 import { OutcomeStep } from './OutcomeStep';
 import type { StepProps } from './StepProps';
+import { ThoughtCard } from './ThoughtCard';
 import { BalancedThoughtStep, EvidenceStep, SituationStep, ThoughtStep } from './writingSteps';
 
 const STEP_COMPONENTS: Record<AnswerStep, ComponentType<StepProps>> = {
@@ -56,7 +56,7 @@ export function AnswerStepContent({
         <Notice kind="error" message={MISSING_FIELD_MESSAGES[missingField]} />
       )}
       {isAfterThoughtStep && !isBlank(automaticThought) ? (
-        <QuoteCard label={formatThoughtLabel(beliefBefore)} text={automaticThought} tone="guilt" />
+        <ThoughtCard text={automaticThought} belief={beliefBefore} />
       ) : (
         <Row>
           <Badge

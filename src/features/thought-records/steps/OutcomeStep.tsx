@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { isBlank } from '@/domain/text';
 import { findStrongestEmotion } from '@/domain/thoughtRecord';
 import { listEmotions } from '@/domain/thoughtRecordInput';
-import { QuoteCard } from '../QuoteCard';
 import { RatingCard } from './RatingCard';
 import { StepHeading } from './StepHeading';
 import type { StepProps } from './StepProps';
@@ -16,12 +14,8 @@ export function OutcomeStep({ input, exampleDisclosure, onChange }: StepProps): 
         question="How does it sit now?"
         prompt="Any answer is fine, even if nothing has changed."
       />
-      {exampleDisclosure}
-      {!isBlank(input.balancedThought) && (
-        <QuoteCard label="Your fairer thought" text={input.balancedThought} tone="primary" />
-      )}
       <RatingCard
-        label="How much do you believe the first thought now?"
+        label="How much do you believe it now?"
         scale="belief"
         value={input.beliefAfter}
         previousValue={input.beliefBefore}
@@ -34,6 +28,7 @@ export function OutcomeStep({ input, exampleDisclosure, onChange }: StepProps): 
         previousValue={strongestEmotion?.intensity}
         onChange={(outcomeIntensity) => onChange({ outcomeIntensity })}
       />
+      {exampleDisclosure}
     </>
   );
 }

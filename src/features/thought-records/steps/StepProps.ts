@@ -8,7 +8,7 @@ export interface StepProps {
   guiltType: GuiltType;
   input: ThoughtRecordInput;
   prompts: GuiltPrompts;
-  /** Each step places it where it is visible without scrolling. */
+  /** The example button and the save status, which each step positions itself. */
   exampleDisclosure: ReactNode;
   onChange: (changes: Partial<ThoughtRecordInput>) => void;
   /** The field that blocks Complete, once the user has pressed it. */

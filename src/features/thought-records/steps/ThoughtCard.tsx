@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
+import { formatThoughtLabel } from '@/content/thoughtRecordText';
 import { Card } from '@/ui/Card';
-import type { Tone } from '@/ui/colors';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -8,23 +8,22 @@ import { Touchable } from '@/ui/Touchable';
 
 const MAX_PREVIEW_LENGTH = 120;
 
-interface QuoteCardProps {
-  label: string;
+interface ThoughtCardProps {
   text: string;
-  tone: Tone;
+  belief: number | null;
 }
 
-/** Repeats an earlier answer. A long one is shortened until pressed, to leave room for the step. */
-export function QuoteCard({ label, text, tone }: QuoteCardProps): ReactNode {
+/** Repeats the automatic thought. A long one is shortened until pressed, to leave room for the step. */
+export function ThoughtCard({ text, belief }: ThoughtCardProps): ReactNode {
   const { isLargeText, isSmallScreen } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const quote = `“${text.trim()}”`;
   const isLong = quote.length > MAX_PREVIEW_LENGTH || quote.includes('\n');
 
   return (
-    <Card tone={tone} gap="xs">
-      <Text variant="label" color={tone}>
-        {label}
+    <Card tone="guilt" gap="xs">
+      <Text variant="label" color="guilt">
+        {formatThoughtLabel(belief)}
       </Text>
       {isLong ? (
         <Touchable
@@ -34,7 +33,7 @@ export function QuoteCard({ label, text, tone }: QuoteCardProps): ReactNode {
         >
           <Column gap="xs">
             <Text numberOfLines={isExpanded ? undefined : 3}>{quote}</Text>
-            <Text variant="captionStrong" color={tone}>
+            <Text variant="captionStrong" color="guilt">
               {isExpanded ? 'Show less' : 'Show all'}
             </Text>
           </Column>
