@@ -37,8 +37,8 @@ test('lists tied dimensions', () => {
   };
 
   expect(describeDimensionRanking(description)).toEqual({
-    title: 'Hardest lately: energy, guilt and support',
-    evidence: 'Easiest: self-compassion. Based on your last 3 check-ins.',
+    title: 'Low energy, guilt and lack of support weighed most',
+    evidence: "That's from your last 3 check-ins. Self-criticism weighed least.",
   });
 });
 

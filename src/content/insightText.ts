@@ -20,10 +20,10 @@ const WEEKDAY_NAMES = [
 ];
 
 const DIMENSION_NOUNS: Record<Dimension, string> = {
-  energy: 'energy',
+  energy: 'low energy',
   guilt: 'guilt',
-  support: 'support',
-  selfCompassion: 'self-compassion',
+  support: 'lack of support',
+  selfCompassion: 'self-criticism',
   sittingWeight: "what's on your mind",
 };
 
@@ -52,8 +52,8 @@ export function describeInsight(insight: Insight, hasCaringEnded: boolean): Insi
   switch (insight.kind) {
     case 'sustained_strain': {
       const advice = hasCaringEnded
-        ? 'Lean on someone, and tell your doctor.'
-        : 'Ask about respite care, and tell your doctor.';
+        ? "You don't have to carry this alone."
+        : 'It may be time for respite care.';
       return {
         title: "It's been a heavy two weeks",
         evidence: `Strain averaged ${insight.averageStrain} over ${insight.checkInCount} check-ins. ${advice}`,
@@ -61,7 +61,9 @@ export function describeInsight(insight: Insight, hasCaringEnded: boolean): Insi
     }
     case 'rising_strain': {
       const { strainIncrease, baselineMean, mostIncreasedDimension: dimension } = insight;
-      const detail = dimension ? ` The biggest change is in ${DIMENSION_NOUNS[dimension]}.` : '';
+      const detail = dimension
+        ? ` ${capitalizeText(DIMENSION_NOUNS[dimension])} added the most.`
+        : '';
       return {
         title: 'Things have been getting heavier',
         evidence: `About ${strainIncrease} points above your usual ${baselineMean}.${detail}`,
@@ -70,7 +72,7 @@ export function describeInsight(insight: Insight, hasCaringEnded: boolean): Insi
     case 'changed_dimension':
       return {
         title: CHANGE_TITLES[insight.dimension][insight.isImprovement ? 'improved' : 'worsened'],
-        evidence: `Your answer averaged ${insight.recentMeanRating.toFixed(1)} out of 5 over four weeks, and ${insight.baselineMeanRating.toFixed(1)} in the four before.`,
+        evidence: `From ${insight.baselineMeanRating.toFixed(1)} to ${insight.recentMeanRating.toFixed(1)} out of 5, comparing four weeks with the four before.`,
       };
     case 'highest_strain_weekday': {
       const weekdays = `${WEEKDAY_NAMES[insight.weekday - 1]}s`;
@@ -95,8 +97,8 @@ export function describeDimensionRanking({
     };
   }
   return {
-    title: `Hardest lately: ${joinDimensionNouns(mostStrainedDimensions)}`,
-    evidence: `Easiest: ${joinDimensionNouns(leastStrainedDimensions)}. Based on ${sample}.`,
+    title: `${capitalizeText(joinDimensionNouns(mostStrainedDimensions))} weighed most`,
+    evidence: `That's from ${sample}. ${capitalizeText(joinDimensionNouns(leastStrainedDimensions))} weighed least.`,
   };
 }
 
@@ -109,4 +111,8 @@ export function describePendingKinds(pendingKinds: InsightKind[]): string | null
 function joinDimensionNouns(dimensions: Dimension[]): string {
   const nouns = dimensions.map((dimension) => DIMENSION_NOUNS[dimension]);
   return [nouns.slice(0, -1).join(', '), nouns.at(-1)].filter(Boolean).join(' and ');
+}
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

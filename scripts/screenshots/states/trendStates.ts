@@ -2,22 +2,26 @@ import type { Driver, ScreenState } from '../ScreenState';
 
 type Step = [name: string | RegExp, role?: Parameters<Driver['pressControl']>[1]];
 
-// The chart is a separate bundle, which Metro builds on the first request.
-const CHART_TIMEOUT_MS = 300_000;
+// The chart and the report are separate bundles, which Metro builds on the first request.
+const LAZY_BUNDLE_TIMEOUT_MS = 300_000;
 const OPEN_REPORT: Step = ['Share a summary'];
 
+async function waitForCharts({ page }: Driver): Promise<void> {
+  await page.getByRole('radiogroup', { name: 'Range' }).waitFor();
+  const charts = await page.getByRole('img', { name: /^Strain chart/ }).all();
+  for (const chart of charts)
+    await chart.locator('svg').waitFor({ timeout: LAZY_BUNDLE_TIMEOUT_MS });
+}
+
 /** Opens the Trends tab, then presses each control of `steps`. */
+async function openTrends(driver: Driver, steps: Step[]): Promise<void> {
+  await driver.pressControl('Trends', 'tab');
+  for (const step of steps) await driver.pressControl(...step);
+  await waitForCharts(driver);
+}
+
 function createTrendState(name: string, scenario: string, ...steps: Step[]): ScreenState {
-  return {
-    name,
-    scenario,
-    async navigateToState({ page, pressControl }) {
-      await pressControl('Trends', 'tab');
-      for (const step of steps) await pressControl(...step);
-      const charts = await page.getByRole('img', { name: /^Strain chart/ }).all();
-      for (const chart of charts) await chart.locator('svg').waitFor({ timeout: CHART_TIMEOUT_MS });
-    },
-  };
+  return { name, scenario, navigateToState: (driver) => openTrends(driver, steps) };
 }
 
 function createTodayState(name: string, scenario: string): ScreenState {
@@ -60,5 +64,12 @@ export const TREND_STATES: ScreenState[] = [
     ['Include my notes', 'switch'],
   ),
   createTrendState('report-empty', 'first-day', OPEN_REPORT),
-  createTrendState('report-failure', 'report-failure', OPEN_REPORT, ['Share or print']),
+  {
+    name: 'report-failure',
+    scenario: 'report-failure',
+    async navigateToState(driver) {
+      await openTrends(driver, [OPEN_REPORT, ['Share or print']]);
+      await driver.page.getByRole('alert').waitFor({ timeout: LAZY_BUNDLE_TIMEOUT_MS });
+    },
+  },
 ];

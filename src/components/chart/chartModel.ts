@@ -32,6 +32,7 @@ export interface Box {
 /** The axis extends past 0 and 100, so that a point at either value lies within its band. */
 export const STRAIN_AXIS = { min: -5, max: MAX_STRAIN + 5 };
 export const MARKER_ROW_HEIGHT = 18;
+const GRID_INSET = 5;
 
 /** Symbols are SVG paths in a 12 × 12 box. Shape and dash pattern identify a line without color. */
 export const DIMENSION_LINE_STYLES: Record<Dimension, { symbol: string; dashes: number[] }> = {
@@ -43,19 +44,26 @@ export const DIMENSION_LINE_STYLES: Record<Dimension, { symbol: string; dashes: 
 };
 export const ASSESSMENT_SYMBOL = 'M6 0L12 6L6 12L0 6Z';
 
+/** The area of the bands. */
 export function getPlotBox({ width, height, fontSize }: ChartModel): Box {
   const left = 2.4 * fontSize;
   const axisHeight = MARKER_ROW_HEIGHT + 1.4 * fontSize;
   return { left, top: 0, width: width - left, height: height - axisHeight };
 }
 
+/** The area of the buckets. It is narrower, so that the first and last point lie within the bands. */
+export function getGridBox(model: ChartModel): Box {
+  const { left, width, ...plotBox } = getPlotBox(model);
+  return { ...plotBox, left: left + GRID_INSET, width: width - 2 * GRID_INSET };
+}
+
 export function getBucketWidth(model: ChartModel): number {
-  return getPlotBox(model).width / model.buckets.length;
+  return getGridBox(model).width / model.buckets.length;
 }
 
 /** The horizontal center of a bucket. */
 export function getBucketX(model: ChartModel, bucketIndex: number): number {
-  return getPlotBox(model).left + (bucketIndex + 0.5) * getBucketWidth(model);
+  return getGridBox(model).left + (bucketIndex + 0.5) * getBucketWidth(model);
 }
 
 export function getStrainY(model: ChartModel, strain: number): number {

@@ -8,7 +8,7 @@ import {
   ASSESSMENT_SYMBOL,
   DIMENSION_LINE_STYLES,
   getBucketWidth,
-  getPlotBox,
+  getGridBox,
   MARKER_ROW_HEIGHT,
   STRAIN_AXIS,
   type ChartModel,
@@ -30,8 +30,8 @@ export function buildChartOption(model: ChartModel): ChartOption {
 
   return {
     animation: false,
-    // Otherwise echarts can shrink the grid, which would then differ from `getPlotBox`.
-    grid: { ...getPlotBox(model), outerBoundsMode: 'none' },
+    // Otherwise echarts can shrink the grid, which would then differ from `getGridBox`.
+    grid: { ...getGridBox(model), outerBoundsMode: 'none' },
     graphic: buildBandGraphics(model),
     xAxis: {
       type: 'category',
@@ -52,7 +52,7 @@ export function buildChartOption(model: ChartModel): ChartOption {
       splitLine: { show: false },
       axisLabel: {
         ...labelStyle,
-        margin: 6,
+        margin: 11,
         customValues: [0, MIN_AMBER_STRAIN, MIN_RED_STRAIN, MAX_STRAIN],
       },
     },

@@ -83,7 +83,7 @@ export function ReportScreen(): ReactNode {
         <EmptyState
           scene="support"
           title="Nothing to summarize yet"
-          description={`There are no check-ins in the last ${dayCount} days. Come back after one or two.`}
+          description={`There are no check-ins in the last ${dayCount} days. ${dayCount === 30 ? 'Try 90 days, or come' : 'Come'} back after your next one.`}
         />
       )}
     </Screen>

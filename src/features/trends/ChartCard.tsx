@@ -55,9 +55,7 @@ export function ChartCard({ trend, assessments, recentCheckIns }: ChartCardProps
   return (
     <Card padding="md" gap="xs">
       <Row justify="space-between" gap="xs" canWrap>
-        <Heading variant="captionStrong">
-          {isWeekly ? 'Strain, averaged by week' : 'Strain, day by day'}
-        </Heading>
+        <Heading variant="captionStrong">{isWeekly ? 'Strain by week' : 'Strain by day'}</Heading>
         {markerIndexes.length > 0 && (
           <Row gap="xs">
             <ChartSymbol path={ASSESSMENT_SYMBOL} color="primary" />

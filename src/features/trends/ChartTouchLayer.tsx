@@ -4,12 +4,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getBucketX, getPlotBox, getStrainY, type ChartModel } from '@/components/chart/chartModel';
 import { describeStrain, listDimensionValues } from '@/content/trendText';
 import type { TrendSummary } from '@/domain/trend';
+import { Text } from '@/ui/Text';
 import { SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useBucketLabel } from './useBucketLabel';
 
 const PAN_THRESHOLD = 10;
-const CURSOR_SIZE = 18;
+const CURSOR_SIZE = 36;
 
 interface ChartTouchLayerProps {
   model: ChartModel;
@@ -102,6 +103,7 @@ function Cursor({ model, bucketIndex }: { model: ChartModel; bucketIndex: number
       <View style={[styles.cursorLine, { left, top, height, backgroundColor: colors.primary }]} />
       {bucket.averages && (
         <View
+          aria-hidden
           style={[
             styles.cursorPoint,
             {
@@ -111,7 +113,11 @@ function Cursor({ model, bucketIndex }: { model: ChartModel; bucketIndex: number
               borderColor: colors.surface,
             },
           ]}
-        />
+        >
+          <Text variant="gridLabel" color="onPrimary">
+            {bucket.averages.strain}
+          </Text>
+        </View>
       )}
     </>
   );
@@ -134,6 +140,8 @@ const styles = StyleSheet.create({
     marginLeft: -CURSOR_SIZE / 2,
     marginTop: -CURSOR_SIZE / 2,
     borderRadius: CURSOR_SIZE / 2,
-    borderWidth: 3,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
 });

@@ -75,11 +75,11 @@ export function TrendsScreen(): ReactNode {
         <>
           <SummaryCard averages={averages} checkInCount={checkInCount} guiltTypes={guiltTypes} />
           <ChartCard {...data} />
-          {pendingText && <Caption align="center">{pendingText}</Caption>}
         </>
       ) : (
         <EmptyTrend recentCheckIns={data.recentCheckIns} />
       )}
+      {pendingText && <Caption align="center">{pendingText}</Caption>}
       {otherInsights.length > 0 && (
         <Section title="More patterns">
           {otherInsights.map((insight) => (

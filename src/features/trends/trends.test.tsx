@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { addDays } from '@/domain/localDate';
@@ -7,7 +7,7 @@ import { seedOnboardedUser, seedPreviousStrains, seedRecords } from '../../../de
 import { buildCheckInSeries } from '../../../test/buildCheckInSeries';
 import { findStrainPoints } from '../../../test/chartQueries';
 import { renderApp } from '../../../test/renderApp';
-import { pressControl } from '../../../test/userActions';
+import { advanceTime, pressControl } from '../../../test/userActions';
 
 async function openTrends(scenario) {
   const app = await renderApp({ scenario });
@@ -22,13 +22,15 @@ async function seedShortHistory(context) {
   await seedRecords(context, { assessments: [buildAssessment('2027-01-12')] });
 }
 
-test('shows the chart and figures of a new range in the same render', async () => {
-  const { user } = await openTrends('sustained-strain');
+test('shows a new range without waiting for a read', async () => {
+  await openTrends('sustained-strain');
 
-  await user.press(screen.getByRole('radio', { name: '7 days' }));
+  // Unlike pressControl, fireEvent does not advance the timers that deliver a query result.
+  await fireEvent.press(screen.getByRole('radio', { name: '7 days' }));
 
   expect(screen.getByLabelText('Check-ins: 5')).toBeOnTheScreen();
   expect(await findStrainPoints()).toHaveLength(5);
+  await advanceTime();
 });
 
 test('offers a longer window that has enough check-ins', async () => {
@@ -105,7 +107,7 @@ test('selects the point nearest to a horizontal drag', async () => {
 test('describes the first check-in when no insight applies', async () => {
   await openTrends('one-check-in');
 
-  expect(screen.getByRole('heading', { name: 'Hardest lately: support' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Lack of support weighed most' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ask someone for one thing' })).toBeOnTheScreen();
 });
 
