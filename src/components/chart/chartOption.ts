@@ -18,7 +18,7 @@ type ChartOption = ComposeOption<
   LineSeriesOption | ScatterSeriesOption | GridComponentOption | GraphicComponentOption
 >;
 
-const MIN_CENTERED_LABEL_WIDTH_EM = 3;
+const MIN_CENTERED_LABEL_WIDTH_EM = 2.7;
 
 // A null value is a gap, so a value between two gaps is visible only as its symbol.
 const LINE_DEFAULTS = { type: 'line', showAllSymbol: true, clip: false } as const;

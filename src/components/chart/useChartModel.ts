@@ -12,7 +12,7 @@ const HORIZONTAL_INSET = SPACING.screen + 1 + SPACING.md;
 const REGULAR_SIZE = { height: 192, fontSize: 13 };
 const LARGE_TEXT_SIZE = { height: 260, fontSize: 16 };
 const WEEK_DAY_COUNT = 7;
-const MIN_WIDTH_FOR_WEEKDAYS_EM = 24.5;
+const MIN_WIDTH_FOR_WEEKDAYS_EM = 22.5;
 
 /**
  * The model of a chart that fills a `Card` with `md` padding. The width is calculated rather than
