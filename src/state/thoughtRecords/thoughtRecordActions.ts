@@ -6,7 +6,7 @@ import {
 } from '@/database/thoughtRecordRepository';
 import { findMissingField, thoughtRecordContentSchema } from '@/domain/thoughtRecord';
 import { isInputEmpty, listEmotions, type ThoughtRecordInput } from '@/domain/thoughtRecordInput';
-import { toTimestamp } from '@/domain/timestamp';
+import { getNextUpdatedAt, toTimestamp } from '@/domain/timestamp';
 import type { AppContext } from '../AppContext';
 import { refreshQueries } from '../queries';
 
@@ -26,9 +26,11 @@ export async function writeThoughtRecord(
 
   const content = v.parse(thoughtRecordContentSchema, { ...input, emotions: listEmotions(input) });
   const status = shouldComplete && !findMissingField(content) ? 'complete' : 'draft';
-  const updatedAt = toTimestamp(services.clock.getNow());
+  const now = services.clock.getNow();
   await database.runTransaction(async (transaction) => {
-    const createdAt = (await selectThoughtRecord(transaction, id))?.createdAt ?? updatedAt;
+    const existing = await selectThoughtRecord(transaction, id);
+    const createdAt = existing?.createdAt ?? toTimestamp(now);
+    const updatedAt = getNextUpdatedAt(now, existing?.updatedAt);
     await upsertThoughtRecords(transaction, [{ ...content, id, status, createdAt, updatedAt }]);
   });
 }
