@@ -15,7 +15,7 @@ export function buildTimestamp(localDate: LocalDate): Timestamp {
 }
 
 /** Answers that spread `strain`, a multiple of 5, evenly over the dimensions. */
-export function buildAnswers(strain: number): CheckInAnswers {
+function buildAnswers(strain: number): CheckInAnswers {
   function getTerm(dimensionIndex: number): number {
     return Math.floor((strain / 5 + 4 - dimensionIndex) / 5);
   }

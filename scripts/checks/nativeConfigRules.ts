@@ -20,7 +20,7 @@ const ALLOWED_USAGE_DESCRIPTIONS = ['NSFaceIDUsageDescription', 'NSLocalNetworkU
 const REMOTE_SERVICE_PACKAGE_PATTERN =
   /^expo-(updates|insights|observe|tracking-transparency)$|amplitude|analytics|appsflyer|bugsnag|code-push|datadog|firebase|mixpanel|posthog|sentry/;
 
-export interface NativeProject {
+interface NativeProject {
   /** The output of `expo config --type introspect`. */
   config: Pick<ExpoConfig, 'android' | 'ios'> & {
     _internal: {

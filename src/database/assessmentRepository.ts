@@ -16,7 +16,7 @@ export type AssessmentRow = Record<
 type ResultRow = AssessmentRow & { previous: string | null };
 
 /** The position of a completed assessment in the order of `selectAssessmentResults`. */
-export type AssessmentCursor = Pick<CompletedAssessment, 'completedAt' | 'id'>;
+type AssessmentCursor = Pick<CompletedAssessment, 'completedAt' | 'id'>;
 
 const TABLE: Table<keyof CompletedAssessment> = {
   name: 'assessments',

@@ -13,7 +13,7 @@ export interface ThoughtRecordCounts {
 export type BalancedThought = Pick<ThoughtRecord, 'id' | 'balancedThought'>;
 
 /** The sort key of the last record of the previous page. */
-export type PageCursor = Pick<ThoughtRecord, 'createdAt' | 'id'>;
+type PageCursor = Pick<ThoughtRecord, 'createdAt' | 'id'>;
 
 interface PageRequest {
   /** Null selects every type. */

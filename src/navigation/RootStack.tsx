@@ -57,9 +57,13 @@ function renderAtNight({ children }: LayoutProps): ReactElement {
   return <NightLayout>{children}</NightLayout>;
 }
 
-/** A route without parameters starts a new record; one with an `id` opens the user's own. */
+/** A route with an `id` opens the user's own record, which is free. */
 function renderGatedIfNew({ route, children }: LayoutProps): ReactElement {
-  return route.params ? children : <NewRecordAccessGate>{children}</NewRecordAccessGate>;
+  return route.params && 'id' in route.params ? (
+    children
+  ) : (
+    <NewRecordAccessGate>{children}</NewRecordAccessGate>
+  );
 }
 
 export const RootStack = createNativeStackNavigator({

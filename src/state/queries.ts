@@ -4,7 +4,7 @@ import type { SqlExecutor } from '@/services/Database';
 import { useAppContext, type AppContext } from './AppContext';
 
 /** The table that a query reads, then whatever identifies the query within that table. */
-type QueryKey = readonly [TableName, ...unknown[]];
+export type QueryKey = readonly [TableName, ...unknown[]];
 
 export interface DatabaseQuery<Data> {
   key: QueryKey;

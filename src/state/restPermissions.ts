@@ -7,7 +7,7 @@ import type { RestPermission } from '@/domain/restPermission';
 import { useStore, type AppContext } from './AppContext';
 import { refreshQueries, useDatabaseQuery, type DatabaseQuery } from './queries';
 
-export function createRestPermissionQuery(
+function createRestPermissionQuery(
   localDate: LocalDate,
 ): DatabaseQuery<RestPermission | null> {
   return {

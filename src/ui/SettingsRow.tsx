@@ -30,7 +30,7 @@ export function SettingsLinkRow({
   return (
     <Touchable label={label} aria-valuetext={value} onPress={() => onPress()} style={styles.row}>
       {!isLargeText && <Icon icon={icon} color="textSecondary" />}
-      <Row isFlexible canWrap gap="xs" justify="space-between">
+      <Row isFlexible canWrap gap="md" justify="space-between">
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
         {value !== undefined && <Caption>{value}</Caption>}
       </Row>

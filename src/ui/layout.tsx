@@ -42,7 +42,7 @@ export function Row({
       style={[
         { flexDirection: 'row', gap: SPACING[gap], alignItems: align, justifyContent: justify },
         isFlexible && { flex: 1 },
-        canWrap && { flexWrap: 'wrap' },
+        canWrap && { flexWrap: 'wrap', rowGap: Math.min(SPACING[gap], SPACING.xs) },
       ]}
     />
   );

@@ -7,14 +7,6 @@ import { openAssessmentHistory } from '../../../test/assessmentActions';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime, pressControl } from '../../../test/userActions';
 
-// Jest has no layout. With zero sizes, FlashList reaches its end at once and loads every page.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 200 }),
-}));
-
 const LATEST_RESULT = /^December \d+, 2026/;
 
 async function openHistory(scenario) {

@@ -16,7 +16,7 @@ import { HistoryRow } from './HistoryRow';
 
 export function AssessmentHistoryScreen(): ReactNode {
   const navigation = useNavigation();
-  const { results, loadNextPage } = useAssessmentHistory();
+  const { items: results, loadNextPage } = useAssessmentHistory();
   const status = useAssessmentStatus();
   const header = <ScreenHeader title="Past results" />;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
+import { ManageSubscriptionRow } from '@/components/ManageSubscriptionRow';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { deleteAllData } from '@/state/backup/deleteAllData';
 import { useRecordCounts } from '@/state/backup/recordCounts';
@@ -22,7 +22,6 @@ export function DeleteDataScreen(): ReactNode {
   const navigation = useNavigation();
   const counts = useRecordCounts();
   const deletion = useAction(deleteAllData);
-  const management = useAction(({ services }) => services.billing.openSubscriptionManagement());
   const [confirmationText, setConfirmationText] = useState('');
   const header = <ScreenHeader title="Delete all data" />;
   if (!counts) return <Screen header={header} />;
@@ -55,14 +54,8 @@ export function DeleteDataScreen(): ReactNode {
       <Text color="textSecondary">
         {`This erases ${formatStoredData(counts)} from this phone, along with drafts, reminders and settings.`}
       </Text>
+      <ManageSubscriptionRow description="Deleting your data does not cancel a subscription." />
       <RowGroup>
-        <ListRow
-          icon={BadgeCheck}
-          tone="support"
-          title="Manage subscription"
-          description="Deleting your data does not cancel a subscription."
-          onPress={management.mutate}
-        />
         <ListRow
           icon={Share}
           tone="primary"
@@ -71,12 +64,6 @@ export function DeleteDataScreen(): ReactNode {
           onPress={() => navigation.navigate('Export')}
         />
       </RowGroup>
-      {management.isError && (
-        <Notice
-          kind="error"
-          message="Couldn't open the store. You'll find Subscriptions in your store account."
-        />
-      )}
     </Screen>
   );
 }

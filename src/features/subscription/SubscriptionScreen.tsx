@@ -1,12 +1,8 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
+import { ManageSubscriptionRow } from '@/components/ManageSubscriptionRow';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAccessState } from '@/state/subscription/entitlement';
 import { useStoreActions } from '@/state/subscription/useStoreActions';
-import { useAction } from '@/state/useAction';
-import { RowGroup } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
-import { Notice } from '@/ui/Notice';
 import { Section } from '@/ui/Section';
 import { AccessStatus } from './AccessStatus';
 import { OfferScreen } from './OfferScreen';
@@ -18,7 +14,6 @@ import { usePlanSelection } from './usePlanSelection';
 export function SubscriptionScreen(): ReactNode {
   const plans = usePlanSelection();
   const actions = useStoreActions();
-  const openManagement = useAction(({ services }) => services.billing.openSubscriptionManagement());
   const isSubscribed = useAccessState().kind === 'subscribed';
 
   return (
@@ -40,21 +35,7 @@ export function SubscriptionScreen(): ReactNode {
           <PlanList plans={plans} />
         </Section>
       )}
-      <RowGroup>
-        <ListRow
-          icon={ExternalLink}
-          tone="sittingWeight"
-          title="Manage subscription"
-          description="Change or cancel it in your store account."
-          onPress={openManagement.mutate}
-        />
-      </RowGroup>
-      {openManagement.isError && (
-        <Notice
-          kind="error"
-          message="Couldn't open the store. You'll find Subscriptions in your store account."
-        />
-      )}
+      <ManageSubscriptionRow description="Change or cancel it in your store account." />
     </OfferScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { THOUGHT_RECORD_PAGE_SIZE } from '@/state/thoughtRecords/useThoughtRecordList';
+import { THOUGHT_RECORD_PAGE_SIZE } from '@/state/thoughtRecords/thoughtRecordQueries';
 import { seedExpiredTrial } from '../../../dev/scenarios/seed';
 import {
   createThoughtRecordScenario,
@@ -8,14 +8,6 @@ import {
 import { renderApp } from '../../../test/renderApp';
 import { continueDraft, openRecordList, startRecord } from '../../../test/thoughtRecordActions';
 import { advanceTime, fillField, pressControl } from '../../../test/userActions';
-
-// Jest has no layout. With rows of height 0, the end of the list is always visible.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 150 }),
-}));
 
 const ROW_NAME = /, January \d+$/;
 

@@ -6,7 +6,7 @@ import { getGuiltTypeSummary, GUILT_TYPE_NAMES } from '@/content/guiltTypes';
 import { GUILT_TYPES, type GuiltType } from '@/domain/thoughtRecord';
 import { useProfile } from '@/state/profile';
 import { useThoughtRecordCounts } from '@/state/thoughtRecords/thoughtRecordQueries';
-import { useThoughtRecordList } from '@/state/thoughtRecords/useThoughtRecordList';
+import { useThoughtRecordList } from '@/state/thoughtRecords/thoughtRecordQueries';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
@@ -18,7 +18,7 @@ export function ThoughtRecordListScreen(): ReactNode {
   const navigation = useNavigation();
   const { hasCaringEnded } = useProfile();
   const [selectedType, setSelectedType] = useState<GuiltType | null>(null);
-  const { records, loadNextPage } = useThoughtRecordList(selectedType);
+  const { items: records, loadNextPage } = useThoughtRecordList(selectedType);
   const counts = useThoughtRecordCounts();
   const header = <ScreenHeader title="Thought records" />;
 

@@ -1,15 +1,13 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import {
   selectAssessmentDraft,
   selectAssessmentResult,
   selectAssessmentResults,
   selectCompletedAssessmentsInRange,
-  type AssessmentCursor,
 } from '@/database/assessmentRepository';
 import type { AssessmentResult, CompletedAssessment, DraftAssessment } from '@/domain/assessment';
 import type { DateRange } from '@/domain/localDate';
-import { useAppContext } from '../AppContext';
 import { useDatabaseQuery, type DatabaseQuery } from '../queries';
+import { usePagedQuery, type PagedList } from '../usePagedQuery';
 
 export const ASSESSMENT_PAGE_SIZE = 20;
 
@@ -41,24 +39,12 @@ export function useLatestAssessment(): CompletedAssessment | null | undefined {
   });
 }
 
-interface AssessmentHistory {
-  /** Newest first. Undefined until the first page is read. */
-  results: AssessmentResult[] | undefined;
-  loadNextPage(): void;
-}
-
-export function useAssessmentHistory(): AssessmentHistory {
-  const { database } = useAppContext();
-  const { data, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['assessments', 'history'],
-    queryFn: ({ pageParam }) => selectAssessmentResults(database, ASSESSMENT_PAGE_SIZE, pageParam),
-    initialPageParam: null as AssessmentCursor | null,
-    getNextPageParam: (page) => page[ASSESSMENT_PAGE_SIZE - 1]?.assessment,
+/** Newest first. */
+export function useAssessmentHistory(): PagedList<AssessmentResult> {
+  return usePagedQuery({
+    key: ['assessments', 'history'],
+    pageSize: ASSESSMENT_PAGE_SIZE,
+    readPage: (executor, lastResult) =>
+      selectAssessmentResults(executor, ASSESSMENT_PAGE_SIZE, lastResult?.assessment ?? null),
   });
-
-  return {
-    results: data?.pages.flat(),
-    // The default would cancel the refetch that follows a delete and keep the deleted row.
-    loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
-  };
 }

@@ -4,6 +4,7 @@ import {
   selectLatestDraftId,
   selectThoughtRecord,
   selectThoughtRecordCounts,
+  selectThoughtRecordPage,
   type BalancedThought,
   type ThoughtRecordCounts,
 } from '@/database/thoughtRecordRepository';
@@ -11,7 +12,9 @@ import type { DateRange } from '@/domain/localDate';
 import type { GuiltType, ThoughtRecord } from '@/domain/thoughtRecord';
 import { toTimestampRange } from '@/domain/timestampRange';
 import { useDatabaseQuery, type DatabaseQuery } from '../queries';
+import { usePagedQuery, type PagedList } from '../usePagedQuery';
 
+export const THOUGHT_RECORD_PAGE_SIZE = 30;
 const RECENT_BALANCED_THOUGHT_COUNT = 3;
 
 /** Counts the completed records whose creation date in `timeZone` lies in `range`. */
@@ -46,4 +49,14 @@ export function useThoughtRecord(id: string): ThoughtRecord | null | undefined {
 
 export function useLatestDraftId(): string | null | undefined {
   return useDatabaseQuery({ key: ['thoughtRecords', 'latestDraftId'], read: selectLatestDraftId });
+}
+
+/** The records of `guiltType`, or all when it is null, newest first. */
+export function useThoughtRecordList(guiltType: GuiltType | null): PagedList<ThoughtRecord> {
+  return usePagedQuery({
+    key: ['thoughtRecords', 'list', guiltType],
+    pageSize: THOUGHT_RECORD_PAGE_SIZE,
+    readPage: (executor, cursor) =>
+      selectThoughtRecordPage(executor, { guiltType, cursor, limit: THOUGHT_RECORD_PAGE_SIZE }),
+  });
 }
