@@ -5,30 +5,40 @@ export interface FaultyDatabaseFile extends DatabaseFile {
   shouldFail(sql: string): boolean;
   /** Makes every INSERT, UPDATE and DELETE fail, or work again. */
   setWritesFailing(isFailing: boolean): void;
+  /** Makes every later query stay pending. */
+  holdReads(): void;
+  /** The number of statements that SQLite is executing. A held query is not one of them. */
+  runningStatementCount: number;
   /** The number of rows that all queries have returned. */
   readRowCount: number;
 }
 
-/** Wraps a real database file, to inject failures and count the rows read. */
+/** Wraps a real database file, to inject failures and delays and to count the rows read. */
 export function createFaultyDatabaseFile(realFile: DatabaseFile): FaultyDatabaseFile {
-  function throwIfFailing(sql: string): void {
+  let areReadsHeld = false;
+
+  async function runUnlessFailing<Result>(
+    sql: string,
+    execute: () => Promise<Result>,
+  ): Promise<Result> {
     if (file.shouldFail(sql)) throw new Error('disk I/O error');
+    file.runningStatementCount += 1;
+    try {
+      return await execute();
+    } finally {
+      file.runningStatementCount -= 1;
+    }
   }
 
   function wrapConnection(connection: SqlConnection): SqlConnection {
     return {
       close: connection.close,
-      async runScript(sql) {
-        throwIfFailing(sql);
-        await connection.runScript(sql);
-      },
-      async runStatement(sql, parameters) {
-        throwIfFailing(sql);
-        await connection.runStatement(sql, parameters);
-      },
+      runScript: (sql) => runUnlessFailing(sql, () => connection.runScript(sql)),
+      runStatement: (sql, parameters) =>
+        runUnlessFailing(sql, () => connection.runStatement(sql, parameters)),
       async selectRows<Row>(...query: Parameters<SqlConnection['selectRows']>) {
-        throwIfFailing(query[0]);
-        const rows = await connection.selectRows<Row>(...query);
+        if (areReadsHeld) await new Promise(() => undefined);
+        const rows = await runUnlessFailing(query[0], () => connection.selectRows<Row>(...query));
         file.readRowCount += rows.length;
         return rows;
       },
@@ -40,7 +50,11 @@ export function createFaultyDatabaseFile(realFile: DatabaseFile): FaultyDatabase
     deleteArchivedFiles: realFile.deleteArchivedFiles,
     openConnection: async () => wrapConnection(await realFile.openConnection()),
     readRowCount: 0,
+    runningStatementCount: 0,
     shouldFail: () => false,
+    holdReads() {
+      areReadsHeld = true;
+    },
     setWritesFailing(isFailing) {
       file.shouldFail = (sql) => isFailing && /^\s*(INSERT|UPDATE|DELETE)/.test(sql);
     },

@@ -11,6 +11,8 @@ import { REMINDER_SCENARIOS } from './reminderScenarios';
 import { SETTINGS_SCENARIOS } from './settingsScenarios';
 import { BACKUP_SCENARIOS } from './backupScenarios';
 import { SUPPORT_SCENARIOS } from './supportScenarios';
+import { RECOVERY_SCENARIOS } from './recoveryScenarios';
+import { E2E_SCENARIOS } from './e2eScenarios';
 import type { Scenario } from './seed';
 
 const SCENARIOS: Record<string, Scenario> = {
@@ -23,6 +25,8 @@ const SCENARIOS: Record<string, Scenario> = {
   ...SETTINGS_SCENARIOS,
   ...BACKUP_SCENARIOS,
   ...SUPPORT_SCENARIOS,
+  ...RECOVERY_SCENARIOS,
+  ...E2E_SCENARIOS,
 };
 
 function findScenario(name: string): Scenario {

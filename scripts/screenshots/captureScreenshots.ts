@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../findChromium';
 import { ALL_STATES } from './allStates';
-import { captureState, OUTPUT_DIRECTORY } from './captureState';
+import { buildPreview, captureState, OUTPUT_DIRECTORY } from './captureState';
 import { startPreviewServer } from './startPreviewServer';
 
 /** Captures each state whose name contains one of `filters`, or all of them. */
@@ -18,6 +18,7 @@ async function captureScreenshots(filters: string[]): Promise<void> {
   const { url, stopServer } = await startPreviewServer();
   process.on('exit', stopServer);
   const browser = await chromium.launch({ executablePath });
+  await buildPreview(browser, url);
 
   async function captureRemainingStates(): Promise<void> {
     for (let state = pendingStates.shift(); state; state = pendingStates.shift()) {

@@ -1,13 +1,14 @@
 import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
-import { createDriver } from './createDriver';
+import { collectProblems } from './collectProblems';
+import { runSteps } from './runSteps';
 import type { ScreenState } from './ScreenState';
 
 export const OUTPUT_DIRECTORY = 'screenshots';
 
-// The first load also waits for Metro to build the bundle.
-const LOAD_TIMEOUT_MS = 400_000;
-const ACTION_TIMEOUT_MS = 45_000;
+// With a cold cache, the first load also waits for Metro to build the bundles.
+const BUILD_TIMEOUT_MS = 900_000;
+const ACTION_TIMEOUT_MS = 90_000;
 const LAYOUT_DELAY_MS = 350;
 const MAX_FULL_HEIGHT = 3200;
 
@@ -29,6 +30,15 @@ const VARIANTS = [
   },
 ] as const;
 
+/** Starts the app once, so that no state's timeout includes the build. Rejects if it does not start. */
+export async function buildPreview(browser: Browser, previewUrl: string): Promise<void> {
+  const page = await browser.newPage();
+  page.setDefaultTimeout(BUILD_TIMEOUT_MS);
+  const pageError = page.waitForEvent('pageerror').then((error) => Promise.reject(error));
+  await Promise.race([openScenario(page, previewUrl, 'first-launch'), pageError]);
+  await page.close();
+}
+
 /** Writes every variant of `state`. Rejects after a page error or a request to another host. */
 export async function captureState(
   browser: Browser,
@@ -41,15 +51,15 @@ export async function captureState(
     locale: 'en-US',
   });
   const page = await context.newPage();
-  const problems = collectProblems(page, previewUrl);
+  const getProblems = collectProblems(page, previewUrl, state.expectedConsoleError);
+  const failures: string[] = [];
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
   try {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE.insets });
-    await page.goto(`${previewUrl}/?scenario=${state.scenario}`, { timeout: LOAD_TIMEOUT_MS });
-    await page.getByRole('button').first().waitFor();
-    await state.navigateToState?.(createDriver(page));
+    await openScenario(page, previewUrl, state.scenario);
+    await runSteps(page, state.steps ?? []);
 
     for (const { name, device, colorScheme, fontScale, hasFullCapture } of VARIANTS) {
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
@@ -63,26 +73,17 @@ export async function captureState(
       await writeScreenshot(page, `${state.name}.${name}-full`, { width: device.width, height });
     }
   } catch (error) {
-    problems.push(String(error));
+    failures.push(String(error));
   } finally {
     await context.close();
   }
+  const problems = [...getProblems(), ...failures];
   if (problems.length > 0) throw new Error(problems.join('\n'));
 }
 
-function collectProblems(page: Page, previewUrl: string): string[] {
-  const problems: string[] = [];
-  page.on('pageerror', (error) => problems.push(`Page error: ${error.message}`));
-  page.on('console', (message) => {
-    if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
-  });
-  page.context().on('request', (request) => {
-    const { protocol, host } = new URL(request.url());
-    if (protocol.startsWith('http') && host !== new URL(previewUrl).host) {
-      problems.push(`Request to another host: ${request.url()}`);
-    }
-  });
-  return problems;
+async function openScenario(page: Page, previewUrl: string, scenario: string): Promise<void> {
+  await page.goto(`${previewUrl}/?scenario=${scenario}`);
+  await page.getByRole('button').first().waitFor();
 }
 
 async function writeScreenshot(

@@ -1,95 +1,103 @@
-import type { Driver, ScreenState } from '../ScreenState';
+import type { ScreenState, Step } from '../ScreenState';
+import { failWrites, holdReads, TOOLS_TAB } from '../steps';
 
-const ENTRY = 'Compassion fatigue';
-const HISTORY = 'Past results';
+const OPEN_ENTRY: Step[] = [TOOLS_TAB, 'Compassion fatigue'];
+const OPEN_HISTORY: Step[] = [TOOLS_TAB, 'Past results'];
 const LATEST_RESULT = /^December \d+, 2026/;
 const OTHER_INSTRUMENT_RESULT = /^October 16, 2026/;
-
-type Step = string | RegExp | ((driver: Driver) => Promise<void>);
-
-/** Opens the Tools tab and runs `steps`. A string or a pattern is the name of a button to press. */
-function createState(name: string, scenario: string, ...steps: Step[]): ScreenState {
-  return {
-    name,
-    scenario,
-    async navigateToState(driver) {
-      await driver.pressControl('Tools', 'tab');
-      for (const step of steps) {
-        await (typeof step === 'function' ? step(driver) : driver.pressControl(step));
-      }
-    },
-  };
-}
-
-function answerOften({ pressControl }: Driver): Promise<void> {
-  return pressControl('Often', 'radio');
-}
-
-function failWrites(driver: Driver): Promise<void> {
-  return driver.failWrites();
-}
+const ANSWER_OFTEN: Step = ['Often', 'radio'];
 
 export const ASSESSMENT_STATES: ScreenState[] = [
-  createState('tools-empty', 'first-day'),
-  createState('tools-typical', 'three-months'),
-  createState('tools-draft', 'assessment-draft'),
-  createState('tools-retake', 'assessment-retake'),
-  createState('assessment-intro-new', 'first-day', ENTRY),
-  createState('assessment-intro-stale', 'assessment-stale-draft', ENTRY),
-  createState('assessment-intro-restart', 'assessment-stale-draft', ENTRY, 'Start again'),
-  createState('assessment-intro-incompatible', 'assessment-incompatible-draft', ENTRY),
-  createState('assessment-card-answered', 'assessment-draft', ENTRY, answerOften, 'Back'),
-  createState('assessment-card-long-text', 'assessment-longest-statement', ENTRY),
-  createState('assessment-card-last', 'assessment-skipped-item', ENTRY),
-  createState('assessment-card-highlighted', 'assessment-skipped-item', ENTRY, 'Finish'),
-  createState('assessment-card-error', 'assessment-draft', ENTRY, failWrites, answerOften),
-  createState(
-    'assessment-card-unsaved',
-    'assessment-draft',
-    ENTRY,
-    failWrites,
-    answerOften,
-    'Close',
-  ),
-  createState(
-    'assessment-result-first',
-    'assessment-skipped-item',
-    ENTRY,
-    'Finish',
-    answerOften,
-    'Finish',
-  ),
-  createState('assessment-result-typical', 'assessment-history', HISTORY, LATEST_RESULT),
-  createState('assessment-result-severe', 'assessment-retake', HISTORY, LATEST_RESULT),
-  createState(
-    'assessment-result-other-wording',
-    'assessment-retake',
-    HISTORY,
-    OTHER_INSTRUMENT_RESULT,
-  ),
-  createState(
-    'assessment-result-delete',
-    'assessment-history',
-    HISTORY,
-    LATEST_RESULT,
-    'Delete this result',
-  ),
-  createState(
-    'assessment-help-severe',
-    'assessment-retake',
-    HISTORY,
-    LATEST_RESULT,
-    'What might help',
-  ),
-  createState(
-    'assessment-help-low',
-    'assessment-retake',
-    HISTORY,
-    OTHER_INSTRUMENT_RESULT,
-    'What might help',
-  ),
-  createState('assessment-history-empty', 'first-day', HISTORY),
-  createState('assessment-history-typical', 'assessment-history', HISTORY),
-  createState('assessment-history-retake', 'assessment-retake', HISTORY),
-  createState('assessment-history-ten-years', 'ten-years', HISTORY),
+  { name: 'tools-loading', scenario: 'three-months', steps: [holdReads, TOOLS_TAB] },
+  { name: 'tools-empty', scenario: 'first-day', steps: [TOOLS_TAB] },
+  { name: 'tools-typical', scenario: 'three-months', steps: [TOOLS_TAB] },
+  { name: 'tools-draft', scenario: 'assessment-draft', steps: [TOOLS_TAB] },
+  { name: 'tools-retake', scenario: 'assessment-retake', steps: [TOOLS_TAB] },
+  { name: 'assessment-intro-new', scenario: 'first-day', steps: OPEN_ENTRY },
+  { name: 'assessment-intro-stale', scenario: 'assessment-stale-draft', steps: OPEN_ENTRY },
+  {
+    name: 'assessment-intro-restart',
+    scenario: 'assessment-stale-draft',
+    steps: [...OPEN_ENTRY, 'Start again'],
+  },
+  {
+    name: 'assessment-intro-incompatible',
+    scenario: 'assessment-incompatible-draft',
+    steps: OPEN_ENTRY,
+  },
+  {
+    name: 'assessment-card-answered',
+    scenario: 'assessment-draft',
+    steps: [...OPEN_ENTRY, ANSWER_OFTEN, 'Back'],
+  },
+  {
+    name: 'assessment-card-long-text',
+    scenario: 'assessment-longest-statement',
+    steps: OPEN_ENTRY,
+  },
+  { name: 'assessment-card-last', scenario: 'assessment-skipped-item', steps: OPEN_ENTRY },
+  {
+    name: 'assessment-card-highlighted',
+    scenario: 'assessment-skipped-item',
+    steps: [...OPEN_ENTRY, 'Finish'],
+  },
+  {
+    name: 'assessment-card-error',
+    scenario: 'assessment-draft',
+    steps: [...OPEN_ENTRY, failWrites, ANSWER_OFTEN],
+  },
+  {
+    name: 'assessment-card-unsaved',
+    scenario: 'assessment-draft',
+    steps: [...OPEN_ENTRY, failWrites, ANSWER_OFTEN, 'Close'],
+  },
+  {
+    name: 'assessment-result-loading',
+    scenario: 'assessment-history',
+    steps: [...OPEN_HISTORY, holdReads, LATEST_RESULT],
+  },
+  {
+    name: 'assessment-result-first',
+    scenario: 'assessment-skipped-item',
+    steps: [...OPEN_ENTRY, 'Finish', ANSWER_OFTEN, 'Finish'],
+  },
+  {
+    name: 'assessment-result-typical',
+    scenario: 'assessment-history',
+    steps: [...OPEN_HISTORY, LATEST_RESULT],
+  },
+  {
+    name: 'assessment-result-severe',
+    scenario: 'assessment-retake',
+    steps: [...OPEN_HISTORY, LATEST_RESULT],
+  },
+  {
+    name: 'assessment-result-other-wording',
+    scenario: 'assessment-retake',
+    steps: [...OPEN_HISTORY, OTHER_INSTRUMENT_RESULT],
+  },
+  {
+    name: 'assessment-result-delete',
+    scenario: 'assessment-history',
+    steps: [...OPEN_HISTORY, LATEST_RESULT, 'Delete this result'],
+  },
+  {
+    name: 'assessment-help-severe',
+    scenario: 'assessment-retake',
+    steps: [...OPEN_HISTORY, LATEST_RESULT, 'What might help'],
+  },
+  {
+    name: 'assessment-help-low',
+    scenario: 'assessment-retake',
+    steps: [...OPEN_HISTORY, OTHER_INSTRUMENT_RESULT, 'What might help'],
+  },
+  {
+    name: 'assessment-history-loading',
+    scenario: 'assessment-history',
+    steps: [TOOLS_TAB, holdReads, 'Past results'],
+  },
+  { name: 'assessment-history-empty', scenario: 'first-day', steps: OPEN_HISTORY },
+  { name: 'assessment-history-typical', scenario: 'assessment-history', steps: OPEN_HISTORY },
+  { name: 'assessment-history-retake', scenario: 'assessment-retake', steps: OPEN_HISTORY },
+  { name: 'assessment-history-ten-years', scenario: 'ten-years', steps: OPEN_HISTORY },
 ];

@@ -1,96 +1,65 @@
-import type { Driver, ScreenState } from '../ScreenState';
+import type { ScreenState, Step } from '../ScreenState';
+import { failWrites, fillField, holdReads, runInPage, SETTINGS_TAB, waitForText } from '../steps';
 
-async function openSetting({ pressControl }: Driver, label: string): Promise<void> {
-  await pressControl('Settings', 'tab');
-  await pressControl(label);
-}
+const OPEN_EXPORT: Step[] = [SETTINGS_TAB, 'Export data'];
+const OPEN_DELETE_DATA: Step[] = [SETTINGS_TAB, 'Delete all data'];
+const CHOOSE_FILE_FROM_WELCOME: Step[] = ['I have a backup', 'Choose a file'];
+const CHOOSE_FILE_FROM_SETTINGS: Step[] = [SETTINGS_TAB, 'Restore from a backup', 'Choose a file'];
 
-async function chooseFileFromWelcome({ pressControl }: Driver): Promise<void> {
-  await pressControl('I have a backup');
-  await pressControl('Choose a file');
-}
+const holdShareSheet = runInPage(() => {
+  preview.fakes.files.shareJsonFile = () => new Promise(() => undefined);
+});
 
-async function chooseFileFromSettings(driver: Driver): Promise<void> {
-  await openSetting(driver, 'Restore from a backup');
-  await driver.pressControl('Choose a file');
-}
-
-async function startExport(driver: Driver, prepareFakes?: () => void): Promise<void> {
-  await openSetting(driver, 'Export data');
-  if (prepareFakes) await driver.page.evaluate(prepareFakes);
-  await driver.pressControl('Export file');
-}
+const failFileOperations = runInPage(() => {
+  preview.fakes.files.isFailing = true;
+});
 
 export const BACKUP_STATES: ScreenState[] = [
+  { name: 'export', scenario: 'three-months', steps: OPEN_EXPORT },
   {
-    name: 'export',
+    name: 'export-loading',
     scenario: 'three-months',
-    navigateToState: (driver) => openSetting(driver, 'Export data'),
+    steps: [SETTINGS_TAB, holdReads, 'Export data'],
   },
   {
     name: 'export-progress',
     scenario: 'three-months',
-    navigateToState: (driver) =>
-      startExport(driver, () => {
-        preview.fakes.files.shareJsonFile = () => new Promise(() => undefined);
-      }),
+    steps: [...OPEN_EXPORT, holdShareSheet, 'Export file'],
   },
-  { name: 'export-shared', scenario: 'first-day', navigateToState: startExport },
+  { name: 'export-shared', scenario: 'first-day', steps: [...OPEN_EXPORT, 'Export file'] },
   {
     name: 'export-error',
     scenario: 'three-months',
-    navigateToState: (driver) =>
-      startExport(driver, () => {
-        preview.fakes.files.isFailing = true;
-      }),
+    steps: [...OPEN_EXPORT, failFileOperations, 'Export file'],
   },
-  {
-    name: 'import',
-    scenario: 'first-launch',
-    navigateToState: ({ pressControl }) => pressControl('I have a backup'),
-  },
-  { name: 'import-damaged', scenario: 'import-damaged', navigateToState: chooseFileFromWelcome },
-  {
-    name: 'import-preview',
-    scenario: 'import-first-launch',
-    navigateToState: chooseFileFromWelcome,
-  },
+  { name: 'import', scenario: 'first-launch', steps: ['I have a backup'] },
+  { name: 'import-damaged', scenario: 'import-damaged', steps: CHOOSE_FILE_FROM_WELCOME },
+  { name: 'import-preview', scenario: 'import-first-launch', steps: CHOOSE_FILE_FROM_WELCOME },
   {
     name: 'import-save-error',
     scenario: 'import-overlap',
-    async navigateToState(driver) {
-      await chooseFileFromSettings(driver);
-      await driver.failWrites();
-      await driver.pressControl('Restore');
-    },
+    steps: [...CHOOSE_FILE_FROM_SETTINGS, failWrites, 'Restore'],
   },
-  {
-    name: 'import-unchanged',
-    scenario: 'import-unchanged',
-    navigateToState: chooseFileFromSettings,
-  },
+  { name: 'import-unchanged', scenario: 'import-unchanged', steps: CHOOSE_FILE_FROM_SETTINGS },
   {
     name: 'import-complete',
     scenario: 'import-first-launch',
-    async navigateToState(driver) {
-      await chooseFileFromWelcome(driver);
-      await driver.pressControl('Restore');
-      await driver.page.getByText('Your records are back').waitFor();
-    },
+    steps: [...CHOOSE_FILE_FROM_WELCOME, 'Restore', waitForText('Your records are back')],
   },
+  { name: 'delete-data', scenario: 'three-months', steps: OPEN_DELETE_DATA },
   {
-    name: 'delete-data',
+    name: 'delete-data-loading',
     scenario: 'three-months',
-    navigateToState: (driver) => openSetting(driver, 'Delete all data'),
+    steps: [SETTINGS_TAB, holdReads, 'Delete all data'],
   },
   {
     name: 'delete-data-error',
     scenario: 'three-months',
-    async navigateToState(driver) {
-      await openSetting(driver, 'Delete all data');
-      await driver.fillField('Type DELETE to confirm', 'DELETE');
-      await driver.failWrites();
-      await driver.pressControl('Delete everything');
-    },
+    steps: [
+      ...OPEN_DELETE_DATA,
+      fillField('Type DELETE to confirm', 'DELETE'),
+      failWrites,
+      'Delete everything',
+    ],
   },
 ];

@@ -1,40 +1,43 @@
-import type { Driver, ScreenState } from '../ScreenState';
+import type { ScreenState, Step } from '../ScreenState';
+import {
+  advanceClock,
+  answerCheckIn,
+  failWrites,
+  fillField,
+  holdReads,
+  NOTE_LABEL,
+  RED_ANSWERS,
+  runInPage,
+  waitForText,
+} from '../steps';
 
 const AMBER_ANSWERS = ['Low', 'A lot', 'Mostly', 'Kind', 'Heavy'];
-const RED_ANSWERS = ['Empty', 'Constant', 'On my own', 'Harsh', 'Very heavy'];
-const NOTE_LABEL = 'What is on your mind?';
+const SAVE_AMBER_CHECK_IN: Step[] = [...answerCheckIn(AMBER_ANSWERS), 'Save check-in'];
 
-/** Opens the check-in and stays on the card of the last answer. */
-async function answerCards({ pressControl }: Driver, answers: string[]): Promise<void> {
-  await pressControl('Check in');
-  for (const [index, answer] of answers.entries()) {
-    if (index > 0) await pressControl('Next');
-    await pressControl(answer, 'radio');
-  }
-}
-
-async function saveAnswers(driver: Driver, answers: string[]): Promise<void> {
-  await answerCards(driver, answers);
-  await driver.pressControl('Save check-in');
-}
+const causeRenderError = runInPage(() => {
+  preview.fakes.locale.getSettings = () => {
+    throw new Error('Injected render error');
+  };
+});
 
 export const DAILY_STATES: ScreenState[] = [
   { name: 'welcome-purpose', scenario: 'first-launch' },
-  {
-    name: 'welcome-privacy',
-    scenario: 'first-launch',
-    navigateToState: ({ pressControl }) => pressControl('Next'),
-  },
+  { name: 'welcome-privacy', scenario: 'first-launch', steps: ['Next'] },
   {
     name: 'welcome-disclaimer',
     scenario: 'first-launch',
-    async navigateToState({ pressControl, fillField }) {
-      await pressControl('Next');
-      await pressControl('Next');
-      await pressControl(/^I understand/, 'checkbox');
-      await fillField('First name (optional)', 'Ruth');
-      await pressControl('My parent', 'radio');
-    },
+    steps: [
+      'Next',
+      'Next',
+      [/^I understand/, 'checkbox'],
+      fillField('First name (optional)', 'Ruth'),
+      ['My parent', 'radio'],
+    ],
+  },
+  {
+    name: 'today-loading',
+    scenario: 'first-weeks',
+    steps: [waitForText(/^Check in$/), holdReads, advanceClock({ days: 1 })],
   },
   { name: 'today-empty', scenario: 'first-day' },
   { name: 'today-morning', scenario: 'first-weeks' },
@@ -42,82 +45,75 @@ export const DAILY_STATES: ScreenState[] = [
   { name: 'today-checked-in', scenario: 'checked-in' },
   { name: 'today-long-name', scenario: 'long-text' },
   { name: 'today-rest-card', scenario: 'rest-needed' },
+  { name: 'today-rest-accepted', scenario: 'rest-needed', steps: ["I'll rest"] },
+  { name: 'today-rest-error', scenario: 'rest-needed', steps: [failWrites, "I'll rest"] },
+  { name: 'today-draft', scenario: 'first-weeks', steps: [...answerCheckIn(['Low']), 'Close'] },
+  { name: 'check-in-unanswered', scenario: 'first-weeks', steps: ['Check in'] },
   {
-    name: 'today-rest-accepted',
-    scenario: 'rest-needed',
-    navigateToState: ({ pressControl }) => pressControl("I'll rest"),
-  },
-  {
-    name: 'today-rest-error',
-    scenario: 'rest-needed',
-    async navigateToState({ failWrites, pressControl }) {
-      await failWrites();
-      await pressControl("I'll rest");
-    },
-  },
-  {
-    name: 'today-draft',
+    name: 'check-in-energy',
     scenario: 'first-weeks',
-    async navigateToState(driver) {
-      await answerCards(driver, ['Low']);
-      await driver.pressControl('Close');
-    },
+    steps: answerCheckIn(AMBER_ANSWERS.slice(0, 1)),
   },
   {
-    name: 'check-in-unanswered',
+    name: 'check-in-guilt',
     scenario: 'first-weeks',
-    navigateToState: (driver) => answerCards(driver, []),
+    steps: answerCheckIn(AMBER_ANSWERS.slice(0, 2)),
   },
-  ...['energy', 'guilt', 'support', 'self-compassion'].map((cardName, index) => ({
-    name: `check-in-${cardName}`,
+  {
+    name: 'check-in-support',
     scenario: 'first-weeks',
-    navigateToState: (driver: Driver) => answerCards(driver, AMBER_ANSWERS.slice(0, index + 1)),
-  })),
+    steps: answerCheckIn(AMBER_ANSWERS.slice(0, 3)),
+  },
+  {
+    name: 'check-in-self-compassion',
+    scenario: 'first-weeks',
+    steps: answerCheckIn(AMBER_ANSWERS.slice(0, 4)),
+  },
   {
     name: 'check-in-note',
     scenario: 'first-weeks',
-    async navigateToState(driver) {
-      await answerCards(driver, AMBER_ANSWERS);
-      await driver.fillField(
-        NOTE_LABEL,
-        'Dad was up three times in the night. I snapped at breakfast.',
-      );
-    },
+    steps: [
+      ...answerCheckIn(AMBER_ANSWERS),
+      fillField(NOTE_LABEL, 'Dad was up three times in the night. I snapped at breakfast.'),
+    ],
   },
+  { name: 'check-in-error', scenario: 'write-failure', steps: SAVE_AMBER_CHECK_IN },
   {
-    name: 'check-in-error',
-    scenario: 'write-failure',
-    navigateToState: (driver) => saveAnswers(driver, AMBER_ANSWERS),
+    name: 'result-loading',
+    scenario: 'checked-in',
+    steps: [waitForText(/^Edit$/), holdReads, /^Today's strain/],
   },
-  {
-    name: 'result-amber',
-    scenario: 'first-weeks',
-    navigateToState: (driver) => saveAnswers(driver, AMBER_ANSWERS),
-  },
+  { name: 'result-amber', scenario: 'first-weeks', steps: SAVE_AMBER_CHECK_IN },
   {
     name: 'result-red',
     scenario: 'first-day',
-    navigateToState: (driver) => saveAnswers(driver, RED_ANSWERS),
+    steps: [...answerCheckIn(RED_ANSWERS), 'Save check-in'],
   },
+  { name: 'result-green-long-note', scenario: 'long-text', steps: [/^Today's strain/] },
   {
-    name: 'result-green-long-note',
-    scenario: 'long-text',
-    navigateToState: ({ pressControl }) => pressControl(/^Today's strain/),
+    name: 'result-date-changed',
+    scenario: 'evening',
+    steps: [
+      ...answerCheckIn(AMBER_ANSWERS),
+      advanceClock({ hours: 3 }),
+      'Save check-in',
+      waitForText(/^The date changed/),
+    ],
   },
-  {
-    name: 'rest-permission',
-    scenario: 'rest-needed',
-    navigateToState: ({ pressControl }) => pressControl(/permission to stop/),
-  },
-  {
-    name: 'rest-suggestions',
-    scenario: 'long-text',
-    navigateToState: ({ pressControl }) => pressControl('Keep a little of this for you'),
-  },
+  { name: 'rest-permission', scenario: 'rest-needed', steps: [/permission to stop/] },
+  { name: 'rest-suggestions', scenario: 'long-text', steps: ['Keep a little of this for you'] },
   { name: 'recovery-database', scenario: 'database-error' },
+  { name: 'recovery-start-again', scenario: 'database-error', steps: ['Start again'] },
+  { name: 'recovery-newer-database', scenario: 'newer-database' },
   {
-    name: 'recovery-start-again',
-    scenario: 'database-error',
-    navigateToState: ({ pressControl }) => pressControl('Start again'),
+    name: 'recovery-render-error',
+    scenario: 'checked-in',
+    steps: [
+      waitForText(/^Edit$/),
+      causeRenderError,
+      /^Today's strain/,
+      waitForText('Something went wrong on our side.'),
+    ],
+    expectedConsoleError: /Injected render error/,
   },
 ];

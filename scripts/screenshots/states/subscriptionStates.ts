@@ -1,47 +1,27 @@
-import type { Driver, ScreenState } from '../ScreenState';
+import type { ScreenState, Step } from '../ScreenState';
+import { SETTINGS_TAB, TOOLS_TAB } from '../steps';
 
-/** Opens the Tools tab, then presses each of `buttonNames`. */
-function createPaywallState(name: string, scenario: string, ...buttonNames: string[]): ScreenState {
-  return {
-    name,
-    scenario,
-    async navigateToState({ pressControl }) {
-      await pressControl('Tools', 'tab');
-      for (const buttonName of buttonNames) await pressControl(buttonName);
-    },
-  };
-}
-
-async function openSubscription({ pressControl }: Driver): Promise<void> {
-  await pressControl('Settings', 'tab');
-  await pressControl('Subscription');
-}
-
-function openPaywallFromToday({ pressControl }: Driver): Promise<void> {
-  return pressControl(/^Your trial ends/);
-}
+const TRIAL_NOTICE = /^Your trial ends/;
+const OPEN_SUBSCRIPTION: Step[] = [SETTINGS_TAB, 'Subscription'];
 
 export const SUBSCRIPTION_STATES: ScreenState[] = [
   { name: 'trial-start', scenario: 'trial-offer' },
   { name: 'trial-notice', scenario: 'trial-ending' },
-  createPaywallState('paywall-tab', 'trial-ended'),
-  createPaywallState('paywall-loading', 'store-unresponsive'),
-  createPaywallState('paywall-unavailable', 'store-offline'),
-  createPaywallState('paywall-unverified', 'subscription-unverified'),
-  createPaywallState('paywall-store-offer', 'store-offer'),
-  createPaywallState('paywall-pending', 'purchase-pending', 'Subscribe'),
-  createPaywallState('paywall-refused', 'purchase-refused', 'Subscribe'),
-  createPaywallState('paywall-nothing-to-restore', 'trial-ended', 'Restore purchases'),
-  { name: 'paywall-stack', scenario: 'trial-ending', navigateToState: openPaywallFromToday },
+  { name: 'paywall-tab', scenario: 'trial-ended', steps: [TOOLS_TAB] },
+  { name: 'paywall-loading', scenario: 'store-unresponsive', steps: [TOOLS_TAB] },
+  { name: 'paywall-unavailable', scenario: 'store-offline', steps: [TOOLS_TAB] },
+  { name: 'paywall-unverified', scenario: 'subscription-unverified', steps: [TOOLS_TAB] },
+  { name: 'paywall-store-offer', scenario: 'store-offer', steps: [TOOLS_TAB] },
+  { name: 'paywall-pending', scenario: 'purchase-pending', steps: [TOOLS_TAB, 'Subscribe'] },
+  { name: 'paywall-refused', scenario: 'purchase-refused', steps: [TOOLS_TAB, 'Subscribe'] },
   {
-    name: 'paywall-subscribed',
-    scenario: 'trial-ending',
-    async navigateToState(driver) {
-      await openPaywallFromToday(driver);
-      await driver.pressControl('Subscribe');
-    },
+    name: 'paywall-nothing-to-restore',
+    scenario: 'trial-ended',
+    steps: [TOOLS_TAB, 'Restore purchases'],
   },
-  { name: 'subscription-trial', scenario: 'first-day', navigateToState: openSubscription },
-  { name: 'subscription-ended', scenario: 'trial-ended', navigateToState: openSubscription },
-  { name: 'subscription-active', scenario: 'subscribed', navigateToState: openSubscription },
+  { name: 'paywall-stack', scenario: 'trial-ending', steps: [TRIAL_NOTICE] },
+  { name: 'paywall-subscribed', scenario: 'trial-ending', steps: [TRIAL_NOTICE, 'Subscribe'] },
+  { name: 'subscription-trial', scenario: 'first-day', steps: OPEN_SUBSCRIPTION },
+  { name: 'subscription-ended', scenario: 'trial-ended', steps: OPEN_SUBSCRIPTION },
+  { name: 'subscription-active', scenario: 'subscribed', steps: OPEN_SUBSCRIPTION },
 ];

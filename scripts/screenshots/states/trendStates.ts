@@ -1,75 +1,75 @@
-import type { Driver, ScreenState } from '../ScreenState';
+import type { Driver, ScreenState, Step } from '../ScreenState';
+import { holdReads, scrollToButton, TRENDS_TAB } from '../steps';
 
-type Step = [name: string | RegExp, role?: Parameters<Driver['pressControl']>[1]];
+const SELECT_90_DAYS: Step = ['90 days', 'radio'];
+const OPEN_REPORT = 'Share a summary';
+const SCROLL_TO_INSIGHT = scrollToButton('Hide for two weeks');
 
-// The chart and the report are separate bundles, which Metro builds on the first request.
-const LAZY_BUNDLE_TIMEOUT_MS = 300_000;
-const OPEN_REPORT: Step = ['Share a summary'];
-
+/** Each chart draws after its module has loaded. */
 async function waitForCharts({ page }: Driver): Promise<void> {
-  await page.getByRole('radiogroup', { name: 'Range' }).waitFor();
   const charts = await page.getByRole('img', { name: /^Strain chart/ }).all();
-  for (const chart of charts)
-    await chart.locator('svg').waitFor({ timeout: LAZY_BUNDLE_TIMEOUT_MS });
+  for (const chart of charts) await chart.locator('svg').waitFor();
 }
 
-/** Opens the Trends tab, then presses each control of `steps`. */
-async function openTrends(driver: Driver, steps: Step[]): Promise<void> {
-  await driver.pressControl('Trends', 'tab');
-  for (const step of steps) await driver.pressControl(...step);
-  await waitForCharts(driver);
-}
-
-function createTrendState(name: string, scenario: string, ...steps: Step[]): ScreenState {
-  return { name, scenario, navigateToState: (driver) => openTrends(driver, steps) };
-}
-
-function createTodayState(name: string, scenario: string): ScreenState {
-  return {
-    name,
-    scenario,
-    navigateToState: ({ page }) =>
-      page.getByRole('button', { name: 'Hide for two weeks' }).scrollIntoViewIfNeeded(),
-  };
+/** Opens the Trends tab, runs `steps` and waits for the charts. */
+function openTrends(...steps: Step[]): Step[] {
+  return [TRENDS_TAB, ...steps, waitForCharts];
 }
 
 export const TREND_STATES: ScreenState[] = [
-  createTrendState('trends-empty', 'first-day'),
-  createTrendState('trends-one-check-in', 'one-check-in'),
-  createTrendState('trends-long-absence', 'long-absence'),
-  createTrendState('trends-first-week', 'extreme-strain', ['7 days', 'radio']),
-  createTrendState('trends-30-days', 'three-months'),
-  createTrendState('trends-90-days', 'three-months', ['90 days', 'radio']),
-  createTrendState('trends-rising', 'rising-strain'),
-  createTrendState('trends-sustained', 'sustained-strain'),
-  createTrendState('trends-improvement', 'improved-support'),
-  createTrendState(
-    'trends-dimensions',
-    'three-months',
-    ['90 days', 'radio'],
-    ['Energy', 'checkbox'],
-    ['Support', 'checkbox'],
-    ['On your mind', 'checkbox'],
-  ),
-  createTrendState('trends-point', 'rising-strain', ['Guilt', 'checkbox'], [/January 12\. Strain/]),
-  createTrendState('trends-marker', 'three-months', ['90 days', 'radio'], [/^Assessment, /]),
-  createTodayState('today-insight', 'rising-strain'),
-  createTodayState('today-insight-after-caring', 'sustained-strain-after-caring'),
-  createTrendState('report-options', 'three-months', OPEN_REPORT),
-  createTrendState(
-    'report-notes',
-    'three-months',
-    OPEN_REPORT,
-    ['90 days', 'radio'],
-    ['Include my notes', 'switch'],
-  ),
-  createTrendState('report-empty', 'first-day', OPEN_REPORT),
+  { name: 'trends-loading', scenario: 'three-months', steps: [holdReads, TRENDS_TAB] },
+  { name: 'trends-empty', scenario: 'first-day', steps: openTrends() },
+  { name: 'trends-one-check-in', scenario: 'one-check-in', steps: openTrends() },
+  { name: 'trends-long-absence', scenario: 'long-absence', steps: openTrends() },
+  { name: 'trends-first-week', scenario: 'extreme-strain', steps: openTrends(['7 days', 'radio']) },
+  { name: 'trends-30-days', scenario: 'three-months', steps: openTrends() },
+  { name: 'trends-90-days', scenario: 'three-months', steps: openTrends(SELECT_90_DAYS) },
+  { name: 'trends-rising', scenario: 'rising-strain', steps: openTrends() },
+  { name: 'trends-sustained', scenario: 'sustained-strain', steps: openTrends() },
+  { name: 'trends-improvement', scenario: 'improved-support', steps: openTrends() },
+  {
+    name: 'trends-dimensions',
+    scenario: 'three-months',
+    steps: openTrends(
+      SELECT_90_DAYS,
+      ['Energy', 'checkbox'],
+      ['Support', 'checkbox'],
+      ['On your mind', 'checkbox'],
+    ),
+  },
+  {
+    name: 'trends-point',
+    scenario: 'rising-strain',
+    steps: openTrends(['Guilt', 'checkbox'], /January 12\. Strain/),
+  },
+  {
+    name: 'trends-marker',
+    scenario: 'three-months',
+    steps: openTrends(SELECT_90_DAYS, /^Assessment, /),
+  },
+  { name: 'today-insight', scenario: 'rising-strain', steps: [SCROLL_TO_INSIGHT] },
+  {
+    name: 'today-insight-after-caring',
+    scenario: 'sustained-strain-after-caring',
+    steps: [SCROLL_TO_INSIGHT],
+  },
+  {
+    name: 'report-loading',
+    scenario: 'three-months',
+    steps: [...openTrends(), holdReads, OPEN_REPORT],
+  },
+  { name: 'report-options', scenario: 'three-months', steps: openTrends(OPEN_REPORT) },
+  {
+    name: 'report-notes',
+    scenario: 'three-months',
+    steps: openTrends(OPEN_REPORT, SELECT_90_DAYS, ['Include my notes', 'switch']),
+  },
+  { name: 'report-empty', scenario: 'first-day', steps: openTrends(OPEN_REPORT) },
   {
     name: 'report-failure',
     scenario: 'report-failure',
-    async navigateToState(driver) {
-      await openTrends(driver, [OPEN_REPORT, ['Share or print']]);
-      await driver.page.getByRole('alert').waitFor({ timeout: LAZY_BUNDLE_TIMEOUT_MS });
-    },
+    steps: openTrends(OPEN_REPORT, 'Share or print', ({ page }) =>
+      page.getByRole('alert').waitFor(),
+    ),
   },
 ];
