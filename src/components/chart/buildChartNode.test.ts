@@ -14,6 +14,9 @@ import {
 
 const CURRENT_DATE = '2027-01-14';
 const COLORS = PALETTES.light;
+// Before adding a name, read how react-native-svg's iOS and Android sources parse its value.
+const SAFE_ATTRIBUTE_PATTERN =
+  /^(id|d|x|y|width|height|transform|clip-path|fill|stroke(-width|-dasharray|-linejoin)?|font-(size|family)|text-anchor|dominant-baseline|ecmeta_\w+)$/;
 
 /** `strains` ends on `CURRENT_DATE`, and null skips a date. */
 function buildModel(strains, { dayCount = 7, assessments = [], dimensions = [] } = {}) {
@@ -156,4 +159,17 @@ test('sets the font through attributes instead of a style string', () => {
 
   expect(attrs).toMatchObject({ 'font-family': 'Figtree', 'font-size': '13px' });
   expect(attrs).not.toHaveProperty('style');
+});
+
+test('emits only attributes that react-native-svg supports or ignores', () => {
+  const model = buildModel([30, 40], {
+    assessments: [buildAssessment(CURRENT_DATE)],
+    dimensions: [...DIMENSIONS],
+  });
+  // SvgChart reads only the size and the view box of the root.
+  const [, ...nodes] = flattenNode(buildChartNode(model));
+
+  const names = new Set(nodes.flatMap(({ attrs }) => Object.keys(attrs)));
+
+  expect([...names].filter((name) => !SAFE_ATTRIBUTE_PATTERN.test(name))).toEqual([]);
 });

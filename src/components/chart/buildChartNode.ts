@@ -26,9 +26,17 @@ export function buildChartNode(model: ChartModel): SVGVNode {
   }
 }
 
-/** react-native-svg supports neither a CSS `style` string nor `xml:space`. */
+/**
+ * react-native-svg supports neither a CSS `style` string nor `xml:space`. On Android it throws on
+ * `pointer-events: visible`, which echarts sets on every unfilled path.
+ */
 function convertAttributes({ attrs, children, ...node }: SVGVNode): SVGVNode {
-  const { style = '', 'xml:space': _xmlSpace, ...supportedAttrs } = attrs;
+  const {
+    style = '',
+    'xml:space': _xmlSpace,
+    'pointer-events': _pointerEvents,
+    ...supportedAttrs
+  } = attrs;
   const declarations = String(style)
     .split(';')
     .filter(Boolean)
