@@ -96,6 +96,47 @@ test('leaving with an unshared edit needs a confirmation', async () => {
   expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
 });
 
+test('leaving after sharing another option needs a confirmation for the unshared edit', async () => {
+  await openHelpRequest();
+  await fillField(MESSAGE_LABEL, EDITED_MESSAGE);
+  await pressControl('Bring a meal', 'radio');
+  await pressControl(SHARE_LABEL);
+
+  await pressControl('Done');
+
+  expect(screen.getByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
+});
+
+test('leaving after a failed share needs a confirmation', async () => {
+  await openHelpRequest('share-failure');
+  await fillField(MESSAGE_LABEL, EDITED_MESSAGE);
+  await pressControl(SHARE_LABEL);
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
+});
+
+test('leaving after sharing the edit needs no confirmation', async () => {
+  await openHelpRequest();
+  await fillField(MESSAGE_LABEL, EDITED_MESSAGE);
+  await pressControl(SHARE_LABEL);
+
+  await pressControl('Done');
+
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+});
+
+test('leaving with the restored suggestion needs no confirmation', async () => {
+  await openHelpRequest();
+  await fillField(MESSAGE_LABEL, '');
+  await pressControl('Bring back the suggestion');
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+});
+
 test('crisis language opens Crisis without blocking the share sheet', async () => {
   const { fakes } = await openHelpRequest();
   await fillField(MESSAGE_LABEL, CRISIS_MESSAGE);
@@ -114,6 +155,28 @@ test('crisis language in an unselected option opens Crisis on exit', async () =>
   await pressControl('Back');
 
   expect(screen.getByRole('heading', { name: CRISIS_HEADING })).toBeOnTheScreen();
+});
+
+test('a message with crisis language is kept when the exit opens Crisis', async () => {
+  await openHelpRequest();
+  await fillField(MESSAGE_LABEL, CRISIS_MESSAGE);
+
+  await pressControl('Back');
+  await pressControl('Close');
+
+  expect(screen.getByLabelText(MESSAGE_LABEL)).toHaveDisplayValue(CRISIS_MESSAGE);
+});
+
+test('a message with crisis language can be discarded after Crisis was shown', async () => {
+  await openHelpRequest();
+  await fillField(MESSAGE_LABEL, CRISIS_MESSAGE);
+  await pressControl('Back');
+  await pressControl('Close');
+
+  await pressControl('Back');
+  await pressControl('Discard changes');
+
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
 });
 
 test('offers other options after caring has ended', async () => {

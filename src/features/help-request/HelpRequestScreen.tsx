@@ -3,10 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { useCrisisScan } from '@/components/useCrisisScan';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { getHelpRequests } from '@/content/helpRequest';
-import { detectCrisisLanguage } from '@/domain/crisisLanguage';
 import { isBlank } from '@/domain/text';
 import { useProfile } from '@/state/profile';
 import { useServices } from '@/state/ServicesContext';
@@ -19,6 +17,7 @@ import { Caption, Heading, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useDoubleTapGuard } from '@/ui/useDoubleTapGuard';
 import { RequestOptions } from './RequestOptions';
+import { useCrisisOffer } from './useCrisisOffer';
 
 const QUESTION = 'What would help most?';
 const MAX_MESSAGE_LENGTH = 1000;
@@ -30,16 +29,20 @@ export function HelpRequestScreen(): ReactNode {
   const requests = getHelpRequests(useProfile());
   const [requestIndex, setRequestIndex] = useState(0);
   const [editsByIndex, setEditsByIndex] = useState<Record<number, string>>({});
+  const [sharedMessages, setSharedMessages] = useState<string[]>([]);
   // The share sheet does not report reliably whether the message was sent, so there is no such status.
   const [status, setStatus] = useState<'editing' | 'shareOpened' | 'shareFailed'>('editing');
   const edits = Object.values(editsByIndex);
-  const scanEdits = useCrisisScan(() => edits);
+  const { isOfferPending, showPendingOffer } = useCrisisOffer(edits);
   const request = requests[requestIndex] ?? requests[0];
   const message = editsByIndex[requestIndex] ?? request.message;
 
-  const hasUnsharedEdits = status !== 'shareOpened' && !edits.every(isBlank);
-  // After crisis language the exit opens Crisis, and the dialog would cover it.
-  useDiscardConfirmation(hasUnsharedEdits, () => edits.some(detectCrisisLanguage));
+  const disposableMessages = [...requests.map(({ message }) => message), ...sharedMessages];
+  const hasUnsharedEdits = edits.some(
+    (edit) => !isBlank(edit) && !disposableMessages.includes(edit),
+  );
+  // While an offer is pending, an exit opens Crisis, and the dialog would cover it.
+  useDiscardConfirmation(hasUnsharedEdits && !isOfferPending);
 
   function editMessage(text: string): void {
     setEditsByIndex({ ...editsByIndex, [requestIndex]: text });
@@ -49,8 +52,12 @@ export function HelpRequestScreen(): ReactNode {
   function shareMessage(): void {
     Keyboard.dismiss();
     setStatus('shareOpened');
-    system.shareText(message).catch(() => setStatus('shareFailed'));
-    scanEdits();
+    setSharedMessages([...sharedMessages, message]);
+    system.shareText(message).catch(() => {
+      setStatus('shareFailed');
+      setSharedMessages(sharedMessages);
+    });
+    showPendingOffer();
   }
 
   const footer = (
