@@ -67,7 +67,7 @@ export function HistoryScreen({
   );
 }
 
-/** `requestedDate` if it is in the month, otherwise the month's latest check-in up to today. */
+/** The first of these in the month: `requestedDate`, the latest check-in up to today, today, a later check-in. */
 function chooseSelectedDate(
   { month, checkIns }: HistoryMonth,
   requestedDate: LocalDate | undefined,
@@ -75,5 +75,6 @@ function chooseSelectedDate(
 ): LocalDate | undefined {
   if (requestedDate && getMonth(requestedDate) === month) return requestedDate;
   const latestCheckIn = checkIns.findLast(({ localDate }) => localDate <= currentLocalDate);
-  return (latestCheckIn ?? checkIns[0])?.localDate;
+  if (latestCheckIn) return latestCheckIn.localDate;
+  return getMonth(currentLocalDate) === month ? currentLocalDate : checkIns[0]?.localDate;
 }

@@ -73,7 +73,8 @@ interface DayButtonProps {
 function DayButton({ localDate, band, isSelected, onPress }: DayButtonProps): ReactNode {
   const { colors } = useTheme();
   const { formatDate } = useDateFormat();
-  const isToday = localDate === useStore().currentLocalDate;
+  const { currentLocalDate } = useStore();
+  const isToday = localDate === currentLocalDate;
   const bandStyle = band && STRAIN_BAND_STYLES[band];
   const dateLabel = `${isToday ? 'Today, ' : ''}${formatDate(localDate, 'weekdayMonthDay')}`;
 
@@ -81,6 +82,7 @@ function DayButton({ localDate, band, isSelected, onPress }: DayButtonProps): Re
     <Touchable
       label={`${dateLabel}: ${band ? STRAIN_BAND_LABELS[band] : 'no check-in'}`}
       aria-selected={isSelected}
+      disabled={localDate > currentLocalDate && !band}
       onPress={onPress}
       style={[styles.button, { borderColor: isSelected ? colors.text : 'transparent' }]}
     >

@@ -94,6 +94,23 @@ test("the first column is the locale's first weekday", async () => {
   expect(labels.map(({ children }) => children[0]).join('')).toBe('MTWTFSS');
 });
 
+test('a future date without a check-in cannot be selected', async () => {
+  await renderApp({ scenario: 'history' });
+
+  await pressControl(/^Today:/);
+
+  expect(screen.getByRole('button', { name: /January 15: no check-in/ })).toBeDisabled();
+});
+
+test('selects today when the current month has no check-in', async () => {
+  await renderApp({ scenario: createCheckInScenario('2026-12-03') });
+  await pressControl('Trends', 'tab');
+
+  await pressControl('History');
+
+  expect(screen.getByRole('button', { name: /^Today, .*: no check-in/ })).toBeSelected();
+});
+
 test('without check-ins, History offers the first one', async () => {
   await renderApp({ scenario: 'first-day' });
 
