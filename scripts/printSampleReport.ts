@@ -16,6 +16,7 @@ import { OUTPUT_DIRECTORY } from './screenshots/captureState';
 const CURRENT_LOCAL_DATE = '2027-01-14';
 const DATE_FORMAT = createDateFormat({
   languageTag: 'en-US',
+  regionCode: 'US',
   uses24HourClock: false,
   firstWeekday: 7,
 });

@@ -45,7 +45,12 @@ export function createFakeServices(databaseFile: DatabaseFile): FakeServices {
       emitState: lifecycleListeners.emitEvent,
     },
     locale: {
-      getSettings: () => ({ languageTag: 'en-US', uses24HourClock: false, firstWeekday: 7 }),
+      getSettings: () => ({
+        languageTag: 'en-US',
+        regionCode: 'US',
+        uses24HourClock: false,
+        firstWeekday: 7,
+      }),
     },
     notifications: createFakeNotifications(),
     system: createFakeSystem(),

@@ -1,5 +1,7 @@
+import type { StrainBand } from '@/domain/checkIn';
 import type { TodayInsight } from '@/domain/insightTypes';
 import type { ProfileFields, RecipientType } from '@/domain/profile';
+import { MIN_RED_STRAIN } from '@/domain/strain';
 import { DIMENSION_STRAIN_NAMES } from './trendText';
 
 // The report addresses the doctor, so its text is in the third person.
@@ -9,6 +11,13 @@ const RECIPIENT_NOUNS: Record<RecipientType, string> = {
   spouse: 'a spouse or partner',
   child: 'a child',
   other: 'someone close',
+};
+
+/** The app's label for the red band, "Running low", could be read as low strain. */
+export const REPORT_BAND_LABELS: Record<StrainBand, string> = {
+  green: 'Low',
+  amber: 'Moderate',
+  red: 'High',
 };
 
 export const REPORT_METHOD =
@@ -26,7 +35,7 @@ export function describeReportFinding(insight: TodayInsight): { title: string; e
   if (insight.kind === 'sustained_strain') {
     return {
       title: 'Strain has stayed high.',
-      evidence: `It averaged ${insight.averageStrain} over the last 14 days, with ${insight.redDayCount} of ${insight.checkInCount} check-ins at 65 or more.`,
+      evidence: `It averaged ${insight.averageStrain} over the last 14 days, with ${insight.redDayCount} of ${insight.checkInCount} check-ins at ${MIN_RED_STRAIN} or more.`,
     };
   }
   const { strainIncrease, baselineMean, mostIncreasedDimension: dimension } = insight;

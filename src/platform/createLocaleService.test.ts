@@ -3,7 +3,10 @@ import { createLocaleService } from './createLocaleService';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
-  getLocales: () => [{ languageTag: 'en-GB' }, { languageTag: 'cy-GB' }],
+  getLocales: () => [
+    { languageTag: 'en-GB', regionCode: 'CA' },
+    { languageTag: 'cy-GB', regionCode: 'CA' },
+  ],
   getCalendars: jest.fn(),
 }));
 
@@ -14,6 +17,12 @@ test('returns the preferred language and the clock setting', () => {
     languageTag: 'en-GB',
     uses24HourClock: true,
   });
+});
+
+test("returns the device's region instead of the language's", () => {
+  getCalendars.mockReturnValue([{}]);
+
+  expect(createLocaleService().getSettings().regionCode).toBe('CA');
 });
 
 test.each([

@@ -4,10 +4,11 @@ import type { LocaleService } from '@/services/LocaleService';
 export function createLocaleService(): LocaleService {
   return {
     getSettings() {
-      const [{ languageTag }] = getLocales();
+      const [{ languageTag, regionCode }] = getLocales();
       const [{ uses24hourClock, firstWeekday }] = getCalendars();
       return {
         languageTag,
+        regionCode,
         uses24HourClock: uses24hourClock ?? false,
         firstWeekday: toIsoWeekday(firstWeekday ?? Weekday.SUNDAY),
       };

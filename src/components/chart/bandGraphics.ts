@@ -36,13 +36,13 @@ const BANDS = [
 
 /** The three labeled bands, and a line at each threshold, because their fills match in grayscale. */
 export function buildBandGraphics(model: ChartModel): GraphicComponentOption[] {
-  const { colors, fontFamily, fontSize } = model;
+  const { bandLabels = STRAIN_BAND_LABELS, colors, fontFamily, fontSize } = model;
   const { left, width } = getPlotBox(model);
 
   const bands = BANDS.flatMap(({ band, tone, min, max, radii }): GraphicComponentOption[] => {
     const top = getStrainY(model, max);
     const height = getStrainY(model, min) - top;
-    const text = STRAIN_BAND_LABELS[band];
+    const text = bandLabels[band];
     const labelBox = findLabelBox(model, { left, top, width, height }, text, band === 'green');
     return [
       {

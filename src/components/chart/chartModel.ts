@@ -1,5 +1,5 @@
 import type { CompletedAssessment } from '@/domain/assessment';
-import type { Dimension } from '@/domain/checkIn';
+import type { Dimension, StrainBand } from '@/domain/checkIn';
 import { isInRange } from '@/domain/localDate';
 import { MAX_STRAIN } from '@/domain/strain';
 import type { TrendSummary } from '@/domain/trend';
@@ -15,6 +15,8 @@ export interface ChartModel {
   /** The indexes of the buckets that have an assessment. */
   markerIndexes: number[];
   dimensions: Dimension[];
+  /** Defaults to `STRAIN_BAND_LABELS`. */
+  bandLabels?: Record<StrainBand, string>;
   width: number;
   height: number;
   colors: Colors;

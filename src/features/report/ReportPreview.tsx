@@ -19,12 +19,14 @@ interface ReportPreviewProps {
 /** Shows what the report will disclose, before it is shared. */
 export function ReportPreview({ trend, assessments }: ReportPreviewProps): ReactNode {
   const model = useChartModel(trend, assessments, []);
-  const { firstName, recipientType } = useProfile();
+  const { firstName, recipientType, hasCaringEnded } = useProfile();
   const { checkInCount } = trend.summary;
   const items = [
     checkInCount > 0 && `Chart and averages of ${formatCount(checkInCount, 'check-in')}`,
     assessments.length > 0 && 'Your assessment scores',
-    (firstName ?? recipientType) !== null && 'Your profile details',
+    firstName !== null && 'Your first name',
+    recipientType !== null && `Who you ${hasCaringEnded ? 'cared' : 'care'} for`,
+    hasCaringEnded && 'That caring has ended',
   ].filter((item) => item !== false);
 
   return (

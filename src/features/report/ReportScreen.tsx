@@ -91,8 +91,8 @@ export function ReportScreen(): ReactNode {
 }
 
 function describeNoteOption(shouldIncludeNotes: boolean, noteCount: number): string {
-  if (noteCount === 0) return 'These check-ins have no notes.';
-  const notes = formatCount(noteCount, 'check-in note');
+  if (noteCount === 0) return 'There are no notes in these days.';
+  const notes = noteCount === 1 ? 'check-in note' : formatCount(noteCount, 'check-in note');
   return shouldIncludeNotes
     ? `Your ${notes} will follow the first page, word for word.`
     : `Your ${notes} will stay private.`;

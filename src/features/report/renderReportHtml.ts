@@ -3,10 +3,14 @@ import { vNodeToString } from 'zrender/lib/svg/core.js';
 import { buildChartNode } from '@/components/chart/buildChartNode';
 import { listAxisLabels, listMarkerIndexes } from '@/components/chart/chartModel';
 import { SUBSCALE_BAND_LABELS, SUBSCALE_NAMES } from '@/content/assessmentLabels';
-import { STRAIN_BAND_LABELS } from '@/content/dimensions';
 import { DISCLAIMER } from '@/content/disclaimer';
 import { INSTRUMENT } from '@/content/instrument';
-import { describeCaringRole, describeReportFinding, REPORT_METHOD } from '@/content/reportText';
+import {
+  describeCaringRole,
+  describeReportFinding,
+  REPORT_BAND_LABELS,
+  REPORT_METHOD,
+} from '@/content/reportText';
 import { DIMENSION_STRAIN_NAMES } from '@/content/trendText';
 import { MIN_HIGH_SCORE, MIN_MODERATE_SCORE, SUBSCALES } from '@/domain/assessment';
 import { DIMENSIONS, type CheckIn } from '@/domain/checkIn';
@@ -69,7 +73,7 @@ function renderCheckInSections(
     .map(({ title, evidence }) => `<p class="finding"><b>${title}</b> ${evidence}</p>`);
 
   return `<div class="figures">
-  <p><b>${averages.strain} <small>of 100</small></b>Average strain: ${STRAIN_BAND_LABELS[averages.band]}</p>
+  <p><b>${averages.strain} <small>of 100</small></b>Average strain: ${REPORT_BAND_LABELS[averages.band].toLowerCase()}</p>
   <p><b>${redDayCount} <small>of ${checkInCount}</small></b>Days of high strain (${MIN_RED_STRAIN} or more)</p>
   <p><b>${checkInCount} <small>of ${data.dayCount}</small></b>Days with a check-in</p>
 </div>
@@ -91,6 +95,7 @@ function renderChart(
     ),
     markerIndexes: listMarkerIndexes(buckets, assessments),
     dimensions: [],
+    bandLabels: REPORT_BAND_LABELS,
     colors: REPORT_COLORS,
     fontFamily: REPORT_FONT_FAMILY,
   });

@@ -43,6 +43,12 @@ test('includes notes only after the switch is turned on', async () => {
   ]);
 });
 
+test('lists the end of caring among the disclosed details', async () => {
+  await openReport('sustained-strain-after-caring');
+
+  expect(screen.getByText('That caring has ended')).toBeOnTheScreen();
+});
+
 test('shows an error when the file cannot be shared', async () => {
   await openReport('report-failure');
 

@@ -69,6 +69,13 @@ test('counts the red days among the check-ins of the window', async () => {
   expect(await buildHtml({ checkIns })).toContain('<b>1 <small>of 2</small></b>Days of high');
 });
 
+test('names the red band by its strain level', async () => {
+  const html = await buildHtml({ checkIns: [buildCheckIn(CURRENT_DATE, { strain: 90 })] });
+
+  expect(html).toContain('Average strain: high');
+  expect(html).not.toContain('Running low');
+});
+
 test('lists the latest 4 assessments and states the total', async () => {
   const assessments = [1, 2, 3, 4, 5].map((day) => buildAssessment(`2027-01-0${day}`));
 
@@ -92,20 +99,32 @@ test('states that caring has ended', async () => {
   expect(html).toContain('Cared for a parent; caring has ended');
 });
 
+test('reports sustained strain', async () => {
+  const { context } = await startTestApp('sustained-strain');
+
+  expect((await buildReport(context, DEFAULT_OPTIONS)).html).toContain('Strain has stayed high.');
+});
+
 test('reports rising strain', async () => {
   const { context } = await startTestApp('rising-strain');
 
   expect((await buildReport(context, DEFAULT_OPTIONS)).html).toContain('Strain is rising.');
 });
 
-test("shares a dated file in the locale's paper size", async () => {
+test('names the file with the current date', async () => {
   const { context, fakes } = await startTestApp('three-months');
-  const settings = { ...fakes.locale.getSettings(), languageTag: 'en-GB' };
+
+  await shareReport(context, DEFAULT_OPTIONS);
+
+  expect(fakes.files.pdfFiles).toMatchObject([{ fileName: 'wellbeing-summary-2027-01-14.pdf' }]);
+});
+
+test("uses the paper size of the device's region, not of its language", async () => {
+  const { context, fakes } = await startTestApp('three-months');
+  const settings = { ...fakes.locale.getSettings(), languageTag: 'en-US', regionCode: 'GB' };
   fakes.locale.getSettings = () => settings;
 
   await shareReport(context, DEFAULT_OPTIONS);
 
-  expect(fakes.files.pdfFiles).toMatchObject([
-    { fileName: 'wellbeing-summary-2027-01-14.pdf', paperSize: 'a4' },
-  ]);
+  expect(fakes.files.pdfFiles).toMatchObject([{ paperSize: 'a4' }]);
 });

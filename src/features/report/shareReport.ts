@@ -12,7 +12,7 @@ export async function buildReport(context: AppContext, options: ReportOptions): 
   return {
     fileName: `wellbeing-summary-${data.currentLocalDate}.pdf`,
     html: renderReportHtml(data, createDateFormat(locale)),
-    paperSize: getPaperSize(locale.languageTag),
+    paperSize: getPaperSize(locale.regionCode),
   };
 }
 
