@@ -53,6 +53,30 @@ test('removes scheduled and delivered reminders', async () => {
   expect(notifications).toMatchObject({ scheduled: [], deliveredCount: 0 });
 });
 
+test.each([
+  ['files', 'deleteCachedFiles'],
+  ['notifications', 'cancelScheduledNotifications'],
+  ['notifications', 'dismissDeliveredNotifications'],
+])('deletes the records when %s.%s rejects', async (serviceName, methodName) => {
+  const context = await createContext();
+  jest.spyOn(context.services[serviceName], methodName).mockRejectedValue(new Error('Failed'));
+
+  await deleteAllData(context);
+
+  expect(await selectRowCount(context.database, 'checkIns')).toBe(0);
+});
+
+test('keeps the reminders when the records cannot be deleted', async () => {
+  const context = await createContext();
+  const { notifications, databaseFile } = context.services;
+  notifications.scheduled = [{ id: 'reminder-2027-01-15' }];
+  databaseFile.setWritesFailing(true);
+
+  await expect(deleteAllData(context)).rejects.toThrow();
+
+  expect(notifications.scheduled).toHaveLength(1);
+});
+
 test('resets the store', async () => {
   const context = await createContext();
 
