@@ -69,13 +69,26 @@ test('removes the iOS app switcher blur', async () => {
   expect(enableAppSwitcherProtectionAsync).not.toHaveBeenCalled();
 });
 
-test.each([
-  [true, preventScreenCaptureAsync],
-  [false, allowScreenCaptureAsync],
-])('sets the Android secure window flag to %s', async (isEnabled, expectedFunction) => {
-  jest.replaceProperty(Platform, 'OS', 'android');
+describe('the Android secure window flag', () => {
+  async function enableProtectionTwice() {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const service = createAppLockService();
+    await service.setScreenProtection(true);
+    await service.setScreenProtection(true);
+    return service;
+  }
 
-  await appLock.setScreenProtection(isEnabled);
+  test('is set with a new key each time, so that it reaches a recreated activity', async () => {
+    await enableProtectionTwice();
 
-  expect(expectedFunction).toHaveBeenCalledTimes(1);
+    expect(new Set(preventScreenCaptureAsync.mock.calls.flat()).size).toBe(2);
+  });
+
+  test('is cleared by releasing every key', async () => {
+    const service = await enableProtectionTwice();
+
+    await service.setScreenProtection(false);
+
+    expect(allowScreenCaptureAsync.mock.calls).toEqual(preventScreenCaptureAsync.mock.calls);
+  });
 });

@@ -11,9 +11,24 @@ import type { AppLockService, AuthenticationResult } from '@/services/AppLockSer
 const MAX_BLUR_INTENSITY = 1;
 
 export function createAppLockService(): AppLockService {
+  const screenCaptureKeys: string[] = [];
+
+  // A recreated activity, as after a font size change, has lost FLAG_SECURE, and
+  // expo-screen-capture ignores a key that it already holds. Each call therefore adds a new key.
+  async function setSecureFlag(isEnabled: boolean): Promise<void> {
+    if (isEnabled) {
+      const key = `app-lock-${screenCaptureKeys.length}`;
+      screenCaptureKeys.push(key);
+      await preventScreenCaptureAsync(key);
+    } else {
+      await Promise.all(screenCaptureKeys.splice(0).map((key) => allowScreenCaptureAsync(key)));
+    }
+  }
+
   return {
     authenticateUser: (promptMessage) => authenticateUser(promptMessage).catch(() => 'failed'),
-    setScreenProtection,
+    setScreenProtection: (isEnabled) =>
+      Platform.OS === 'android' ? setSecureFlag(isEnabled) : setAppSwitcherBlur(isEnabled),
   };
 }
 
@@ -26,12 +41,7 @@ async function authenticateUser(promptMessage: string): Promise<AuthenticationRe
   return success ? 'succeeded' : 'failed';
 }
 
-async function setScreenProtection(isEnabled: boolean): Promise<void> {
-  if (Platform.OS === 'android') {
-    await (isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
-    return;
-  }
-
+async function setAppSwitcherBlur(isEnabled: boolean): Promise<void> {
   // Each enabling call adds another pair of native observers, so the previous pair is removed.
   await disableAppSwitcherProtectionAsync();
   if (isEnabled) await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);

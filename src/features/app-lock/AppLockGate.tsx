@@ -27,7 +27,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
   );
 
   useEffect(() => {
-    // Android rejects the call while no activity exists, so it is repeated after each return.
+    // Android protects the current activity only, so the call is repeated after each return.
     appLock.setScreenProtection(isAppLockEnabled).catch(() => undefined);
   }, [appLock, isAppLockEnabled, foregroundCount]);
 
