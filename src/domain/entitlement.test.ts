@@ -56,6 +56,15 @@ test('keeps access after expiresAt within the offline allowance', () => {
   expect(hasAccess(entitlement, '2027-01-05T00:00:00.000Z')).toBe(true);
 });
 
+test('reports neither an expiry nor a free trial that is in the past', () => {
+  const entitlement = { ...PURCHASE, status: 'trial', expiresAt: '2027-01-02T00:00:00.000Z' };
+
+  expect(getAccessState(entitlement, '2027-01-05T00:00:00.000Z')).toMatchObject({
+    isFreeTrial: false,
+    expiresAt: null,
+  });
+});
+
 test('reports a purchase made during the in-app trial as subscribed', () => {
   expect(getAccessState({ ...PURCHASE, trialStartedAt: START }, START).kind).toBe('subscribed');
 });

@@ -48,7 +48,10 @@ export function getAccessState(entitlement: Entitlement, currentTimestamp: Times
     lastVerifiedAt !== null &&
     getElapsedMs(lastVerifiedAt, currentTimestamp) <= OFFLINE_ALLOWANCE_MS;
   if (hasCachedPurchase(entitlement) && isVerified) {
-    return { kind: 'subscribed', isFreeTrial: status === 'trial', expiresAt };
+    const isPeriodOver = expiresAt !== null && expiresAt <= currentTimestamp;
+    return isPeriodOver
+      ? { kind: 'subscribed', isFreeTrial: false, expiresAt: null }
+      : { kind: 'subscribed', isFreeTrial: status === 'trial', expiresAt };
   }
 
   if (trialStartedAt !== null) {
