@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { TimePickerProps } from '@/services/Services';
 import { TextField } from '@/ui/TextField';
+import { SPACING } from '@/ui/tokens';
 
 /** A text field that reports each valid `HH:mm`. The native picker has no browser form. */
 export function FakeTimePicker({ time, onChangeTime }: TimePickerProps): ReactNode {
@@ -12,6 +14,8 @@ export function FakeTimePicker({ time, onChangeTime }: TimePickerProps): ReactNo
   }
 
   return (
-    <TextField label="Time as HH:mm" value={text} onChangeText={handleChangeText} maxLength={5} />
+    <View style={{ alignSelf: 'stretch', padding: SPACING.lg, paddingTop: 0 }}>
+      <TextField label="Time as HH:mm" value={text} onChangeText={handleChangeText} maxLength={5} />
+    </View>
   );
 }

@@ -73,7 +73,7 @@ test('starts the reminders once the permission is granted in system settings', a
   expect(notifications.scheduled).toHaveLength(30);
 });
 
-test('offers the prompt for an imported reminder on a device that never showed it', async () => {
+test('offers the prompt again while the system still allows one', async () => {
   const { notifications } = await openSettings(async (context) => {
     await seedReminder(context);
     context.fakes.notifications.permission = 'requestable';

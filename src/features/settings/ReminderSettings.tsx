@@ -87,7 +87,7 @@ function ReminderTimeRow(): ReactNode {
         onPress={() => setIsPickerOpen(!isPickerOpen)}
       />
       {isPickerOpen && (
-        <View style={styles.inset}>
+        <View style={styles.picker}>
           <TimePicker
             time={reminderTime}
             uses24HourClock={locale.getSettings().uses24HourClock}
@@ -107,5 +107,7 @@ function ReminderTimeRow(): ReactNode {
 
 const styles = StyleSheet.create({
   footnote: { paddingHorizontal: SPACING.xs },
+  // The iOS spinner has a fixed width, which can exceed the card's. Android draws nothing here.
+  picker: { alignItems: 'center' },
   inset: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });
