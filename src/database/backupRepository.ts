@@ -1,6 +1,7 @@
 import { KEY_FIELDS, LIST_NAMES, type ListName, type UserData } from '@/domain/backup';
 import { countRecordChanges, type ListChanges, type MergePlan } from '@/domain/backupMerge';
 import type { CheckIn } from '@/domain/checkIn';
+import type { ProgressListener } from '@/domain/progress';
 import type { RestPermission } from '@/domain/restPermission';
 import type { Database, SqlExecutor } from '@/services/Database';
 import { parseAssessmentRow, upsertAssessments, type AssessmentRow } from './assessmentRepository';
@@ -16,9 +17,6 @@ import {
 
 // The UI can render between pages, so this bounds how long one step blocks it.
 const PAGE_SIZE = 400;
-
-/** Receives the completed fraction, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
 
 export async function selectRowCount(executor: SqlExecutor, listName: ListName): Promise<number> {
   const [row] = await executor.selectRows<{ rowCount: number }>(

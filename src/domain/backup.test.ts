@@ -34,12 +34,10 @@ function mapObjects(transformObject) {
 }
 
 function captureError(text) {
-  try {
-    parseBackup(text);
-    return null;
-  } catch (error) {
-    return error;
-  }
+  return parseBackup(text).then(
+    () => null,
+    (error) => error,
+  );
 }
 
 describe('accepted files', () => {
@@ -50,8 +48,8 @@ describe('accepted files', () => {
     ['a byte order mark', `\uFEFF${TEXT}`],
     ['reordered keys', mapObjects((value) => Object.fromEntries(Object.entries(value).reverse()))],
     ['unknown keys', mapObjects((value) => ({ ...value, unknownKey: [1] }))],
-  ])('parses a file with %s to the same backup', (_, text) => {
-    expect(parseBackup(text)).toStrictEqual(BACKUP);
+  ])('parses a file with %s to the same backup', async (_, text) => {
+    expect(await parseBackup(text)).toStrictEqual(BACKUP);
   });
 
   test.each([
@@ -65,9 +63,9 @@ describe('accepted files', () => {
     [['thoughtRecords', 0, 'evidenceFor'], ''],
     [['thoughtRecords', 0, 'emotions'], []],
     [['thoughtRecords', 0, 'beliefAfter'], null],
-  ])('defaults a null or absent %j to %j', (path, expected) => {
-    expect(parseBackup(replaceValue(path, null))).toHaveProperty(path, expected);
-    expect(parseBackup(replaceValue(path, undefined))).toHaveProperty(path, expected);
+  ])('defaults a null or absent %j to %j', async (path, expected) => {
+    expect(await parseBackup(replaceValue(path, null))).toHaveProperty(path, expected);
+    expect(await parseBackup(replaceValue(path, undefined))).toHaveProperty(path, expected);
   });
 
   test.each([
@@ -75,8 +73,8 @@ describe('accepted files', () => {
     [['checkIns', 0, 'band'], 'purple'],
     [['assessments', 0, 'boScore'], 10],
     [['assessments', 0, 'boBand'], undefined],
-  ])('recomputes %j', (path, value) => {
-    expect(parseBackup(replaceValue(path, value))).toEqual(BACKUP);
+  ])('recomputes %j', async (path, value) => {
+    expect(await parseBackup(replaceValue(path, value))).toEqual(BACKUP);
   });
 
   test.each([
@@ -84,24 +82,32 @@ describe('accepted files', () => {
     '2027-01-01T17:00:00.000400Z',
     '2027-01-02T02:00:00+09:00',
     '2027-01-01 12:00:00-0500',
-  ])('normalizes the timestamp %s', (dateTime) => {
-    expect(parseBackup(replaceValue(['checkIns', 0, 'createdAt'], dateTime))).toEqual(BACKUP);
+  ])('normalizes the timestamp %s', async (dateTime) => {
+    expect(await parseBackup(replaceValue(['checkIns', 0, 'createdAt'], dateTime))).toEqual(BACKUP);
   });
 
-  test('derives completedLocalDate in the offset of completedAt', () => {
+  test('derives completedLocalDate in the offset of completedAt', async () => {
     const { completedLocalDate, ...fields } = BACKUP.assessments[0];
     const text = replaceValue(
       ['assessments'],
       [{ ...fields, completedAt: '2027-01-01T23:00-08:00' }],
     );
 
-    expect(parseBackup(text).assessments[0]).toMatchObject({ completedLocalDate });
+    expect((await parseBackup(text)).assessments[0]).toMatchObject({ completedLocalDate });
   });
 
-  test('converts a blank note to null', () => {
-    const backup = parseBackup(replaceValue(['checkIns', 0, 'sittingNote'], ' \n'));
+  test('converts a blank note to null', async () => {
+    const backup = await parseBackup(replaceValue(['checkIns', 0, 'sittingNote'], ' \n'));
 
     expect(backup.checkIns[0].sittingNote).toBeNull();
+  });
+
+  test.each([
+    [['profile', 'firstName']],
+    [['checkIns', 0, 'sittingNote']],
+    [['thoughtRecords', 0, 'situation']],
+  ])('removes a NUL character from %j and keeps the text after it', async (path) => {
+    expect(await parseBackup(replaceValue(path, 'One\0 two'))).toHaveProperty(path, 'One two');
   });
 });
 
@@ -116,8 +122,8 @@ describe('rejected files', () => {
     ['another format', replaceValue(['format'], 'mood-diary'), 'foreign'],
     ['version 2 content', '{"format":"caregiver-wellbeing","version":2}', 'newer_version'],
     ['100,000 nested arrays', '['.repeat(100_000) + ']'.repeat(100_000), 'too_deep'],
-  ])('rejects a file with %s', (_, text, reason) => {
-    expect(captureError(text)).toMatchObject({ name: 'BackupError', reason });
+  ])('rejects a file with %s', async (_, text, reason) => {
+    expect(await captureError(text)).toMatchObject({ name: 'BackupError', reason });
   });
 
   test.each([
@@ -140,9 +146,10 @@ describe('rejected files', () => {
     [['assessments', 0, 'answers', 4], 0],
     [['assessments', 1, 'answers', 4], 7],
     [['thoughtRecords', 0, 'id'], ''],
+    [['thoughtRecords', 0, 'id'], 'id\0'],
     [['thoughtRecords', 0, 'emotions', 0, 'intensity'], 101],
-  ])('reports the path of an invalid %j (%#)', (path, value) => {
-    expect(captureError(replaceValue(path, value))).toMatchObject({
+  ])('reports the path of an invalid %j (%#)', async (path, value) => {
+    expect(await captureError(replaceValue(path, value))).toMatchObject({
       reason: 'invalid_value',
       path,
     });
@@ -153,39 +160,39 @@ describe('rejected files', () => {
     ['restPermissions', 'localDate'],
     ['assessments', 'id'],
     ['thoughtRecords', 'id'],
-  ])('rejects two %s with the same %s', (listName, keyField) => {
+  ])('rejects two %s with the same %s', async (listName, keyField) => {
     const path = [listName, 1, keyField];
     const text = replaceValue(path, BACKUP[listName][0][keyField]);
 
-    expect(captureError(text)).toMatchObject({ reason: 'duplicate_key', path });
+    expect(await captureError(text)).toMatchObject({ reason: 'duplicate_key', path });
   });
 
-  test('rejects a complete thought record with a blank required field', () => {
+  test('rejects a complete thought record with a blank required field', async () => {
     const text = replaceValue(['thoughtRecords', 0, 'balancedThought'], ' ');
 
-    expect(captureError(text).path).toEqual(['thoughtRecords', 0, 'status']);
+    expect((await captureError(text)).path).toEqual(['thoughtRecords', 0, 'status']);
   });
 
-  test('rejects a support contact without a phone number', () => {
+  test('rejects a support contact without a phone number', async () => {
     const text = replaceValue(['profile', 'supportContactName'], 'Anna');
 
-    expect(captureError(text).path).toEqual(['profile', 'supportContactPhone']);
+    expect((await captureError(text)).path).toEqual(['profile', 'supportContactPhone']);
   });
 
-  test('keeps the rejected value out of the error message', () => {
-    const error = captureError(replaceValue(['checkIns', 0, 'energy'], 'private text'));
+  test('keeps the rejected value out of the error message', async () => {
+    const error = await captureError(replaceValue(['checkIns', 0, 'energy'], 'private text'));
 
     expect(error.message).toBe('backup rejected: reason invalid_value, path /checkIns/0/energy');
   });
 
-  test('throws only BackupError for any JSON value in any field of a record', () => {
+  test('throws only BackupError for any JSON value in any field of a record', async () => {
     const paths = ['checkIns', 'restPermissions', 'assessments', 'thoughtRecords'].flatMap(
       (listName) => Object.keys(BACKUP[listName][0]).map((field) => [listName, 0, field]),
     );
 
-    fc.assert(
-      fc.property(fc.constantFrom(...paths), fc.jsonValue(), (path, value) => {
-        const error = captureError(replaceValue(path, value));
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...paths), fc.jsonValue(), async (path, value) => {
+        const error = await captureError(replaceValue(path, value));
         return error === null || error instanceof BackupError;
       }),
       { numRuns: 500 },

@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import type { Assessment } from './assessment';
-import { backupSchema } from './backupSchemas';
+import {
+  assessmentSchema,
+  checkInSchema,
+  envelopeSchema,
+  restPermissionSchema,
+  thoughtRecordSchema,
+} from './backupSchemas';
 import type { CheckIn } from './checkIn';
 import type { Profile } from './profile';
 import type { RestPermission } from './restPermission';
@@ -13,6 +19,7 @@ export const MAX_BACKUP_MEGABYTE_COUNT = 128;
 
 // An export nests 5 levels deep. The rest is allowance for unknown keys.
 const MAX_NESTING_DEPTH = 32;
+const RECORDS_PER_PAGE = 500;
 
 export interface RecordLists {
   checkIns: CheckIn[];
@@ -71,19 +78,56 @@ export class BackupError extends Error {
   }
 }
 
-/** Validates the whole file. Throws a `BackupError` for the first defect. */
-export function parseBackup(text: string): Backup {
+/**
+ * Validates the whole file, and rejects with a `BackupError` for the first defect. It awaits
+ * `onPage` with the validated fraction before the first page of records and after each full one.
+ */
+export async function parseBackup(
+  text: string,
+  onPage?: (fraction: number) => Promise<void>,
+): Promise<Backup> {
+  await onPage?.(0);
   const json = parseJson(text);
   assertNestingDepth(json);
   assertHeader(json);
+  const envelope = parseValue(envelopeSchema, json, []);
+  const totalCount = LIST_NAMES.reduce((sum, listName) => sum + envelope[listName].length, 0);
+  let parsedCount = 0;
 
-  const result = v.safeParse(backupSchema, json, { abortEarly: true });
-  if (!result.success) {
-    const path = result.issues[0].path?.map(({ key }) => key as string | number);
-    throw new BackupError('invalid_value', path);
+  async function parseList<Item extends { id: string }>(
+    listName: ListName,
+    schema: v.GenericSchema<unknown, Item>,
+  ): Promise<Item[]> {
+    const records: Item[] = [];
+    for (const [index, value] of envelope[listName].entries()) {
+      records.push(parseValue(schema, value, [listName, index]));
+      parsedCount += 1;
+      if (parsedCount % RECORDS_PER_PAGE === 0) await onPage?.(parsedCount / totalCount);
+    }
+    assertUniqueKeys(records, listName);
+    return records;
   }
-  for (const listName of LIST_NAMES) assertUniqueKeys(result.output, listName);
-  return { format: BACKUP_FORMAT, version: BACKUP_VERSION, ...result.output };
+
+  return {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    ...envelope,
+    checkIns: await parseList('checkIns', checkInSchema),
+    restPermissions: await parseList('restPermissions', restPermissionSchema),
+    assessments: await parseList('assessments', assessmentSchema),
+    thoughtRecords: await parseList('thoughtRecords', thoughtRecordSchema),
+  };
+}
+
+function parseValue<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  value: unknown,
+  path: BackupError['path'],
+): Output {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (result.success) return result.output;
+  const issuePath = result.issues[0].path?.map(({ key }) => key as string | number) ?? [];
+  throw new BackupError('invalid_value', [...path, ...issuePath]);
 }
 
 function parseJson(text: string): unknown {
@@ -116,8 +160,7 @@ function assertHeader(json: unknown): void {
   if (json.version !== BACKUP_VERSION) throw new BackupError('invalid_value', ['version']);
 }
 
-function assertUniqueKeys(lists: RecordLists, listName: ListName): void {
-  const records: { id: string; localDate?: string }[] = lists[listName];
+function assertUniqueKeys(records: { id: string; localDate?: string }[], listName: ListName): void {
   const keyField = KEY_FIELDS[listName];
   const seenKeys = new Set<string | undefined>();
   for (const [index, record] of records.entries()) {

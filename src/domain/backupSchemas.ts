@@ -18,7 +18,8 @@ import type { Timestamp } from './timestamp';
 // would depend on the time zone of the importing device.
 const DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
-const idSchema = v.pipe(v.string(), v.nonEmpty());
+// SQLite ends a bound string at a NUL character, which could make two ids equal.
+const idSchema = v.pipe(v.string(), v.nonEmpty(), v.excludes('\0'));
 
 /** Also accepts a space for the `T`, and an offset without a colon. */
 const dateTimeSchema = v.pipe(
@@ -64,7 +65,7 @@ const profileSchema = v.pipe(
   ),
 );
 
-const checkInSchema = v.pipe(
+export const checkInSchema = v.pipe(
   v.object({
     id: idSchema,
     localDate: localDateSchema,
@@ -79,7 +80,7 @@ const checkInSchema = v.pipe(
   }),
 );
 
-const restPermissionSchema = v.object({
+export const restPermissionSchema = v.object({
   id: idSchema,
   localDate: localDateSchema,
   triggerReason: v.picklist(REST_REASONS),
@@ -98,7 +99,7 @@ function createAnswersSchema(options: readonly number[]): v.GenericSchema<number
   return v.pipe(v.array(v.picklist(options)), v.length(ASSESSMENT_ITEM_COUNT));
 }
 
-const assessmentSchema = v.pipe(
+export const assessmentSchema = v.pipe(
   v.variant('status', [
     v.object({
       ...assessmentEntries,
@@ -128,7 +129,7 @@ const assessmentSchema = v.pipe(
   }),
 );
 
-const thoughtRecordSchema = v.pipe(
+export const thoughtRecordSchema = v.pipe(
   v.object({
     id: idSchema,
     status: v.picklist(['draft', 'complete']),
@@ -142,12 +143,12 @@ const thoughtRecordSchema = v.pipe(
   ),
 );
 
-/** The content of export version 1. The output has no unknown keys, and recomputed scores. */
-export const backupSchema = v.object({
+/** Export version 1 without its header. The records in the lists are validated one at a time. */
+export const envelopeSchema = v.object({
   exportedAt: timestampSchema,
   profile: v.nullish(profileSchema, null),
-  checkIns: v.array(checkInSchema),
-  restPermissions: v.array(restPermissionSchema),
-  assessments: v.array(assessmentSchema),
-  thoughtRecords: v.array(thoughtRecordSchema),
+  checkIns: v.array(v.unknown()),
+  restPermissions: v.array(v.unknown()),
+  assessments: v.array(v.unknown()),
+  thoughtRecords: v.array(v.unknown()),
 });

@@ -12,26 +12,39 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
 import { formatPreviewError } from './backupText';
+import { PercentProgress } from './PercentProgress';
 
 interface ImportFileStepProps {
   /** Why the last file was rejected. */
   error: Error | null;
   isBusy: boolean;
+  /** The validated fraction of the file. Null while the picker is open. */
+  progress: number | null;
   onChooseFile: () => void;
 }
 
-export function ImportFileStep({ error, isBusy, onChooseFile }: ImportFileStepProps): ReactNode {
+export function ImportFileStep({
+  error,
+  isBusy,
+  progress,
+  onChooseFile,
+}: ImportFileStepProps): ReactNode {
   return (
     <Screen
       contentKey={error ? 'error' : 'introduction'}
       header={<ScreenHeader title="Restore from a backup" />}
       footer={
-        <Button
-          label={error ? 'Choose another file' : 'Choose a file'}
-          icon={FolderOpen}
-          isBusy={isBusy}
-          onPress={onChooseFile}
-        />
+        <>
+          {isBusy && progress !== null && (
+            <PercentProgress label="Checking the file" fraction={progress} />
+          )}
+          <Button
+            label={error ? 'Choose another file' : 'Choose a file'}
+            icon={FolderOpen}
+            isBusy={isBusy}
+            onPress={onChooseFile}
+          />
+        </>
       }
     >
       <Heading>{error ? "That file didn't work" : 'Bring your records back'}</Heading>

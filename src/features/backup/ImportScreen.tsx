@@ -1,15 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { previewImport } from '@/state/backup/importBackup';
 import { useAction } from '@/state/useAction';
 import { ImportFileStep } from './ImportFileStep';
 import { ImportPreviewStep } from './ImportPreviewStep';
 
 export function ImportScreen(): ReactNode {
-  const { data: preview, error, isPending, mutate: chooseFile } = useAction(previewImport);
+  const { data: preview, error, isPending, mutate } = useAction(previewImport);
+  const [progress, setProgress] = useState<number | null>(null);
+
+  function chooseFile(): void {
+    setProgress(null);
+    mutate({ onProgress: setProgress });
+  }
 
   return preview ? (
     <ImportPreviewStep preview={preview} onChooseFile={chooseFile} />
   ) : (
-    <ImportFileStep error={error} isBusy={isPending} onChooseFile={chooseFile} />
+    <ImportFileStep
+      error={error}
+      isBusy={isPending}
+      progress={progress}
+      onChooseFile={chooseFile}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openDisclaimerCard } from '../../../test/onboardingActions';
 import { renderApp } from '../../../test/renderApp';
 import { fillField, pressControl } from '../../../test/userActions';
@@ -81,6 +81,16 @@ describe('import', () => {
 
     expect(screen.getByDisplayValue('Ruth')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('shows progress while the chosen file is checked', async () => {
+    await renderImportFromWelcome('import-first-launch');
+
+    // Unlike pressControl, this does not advance the timer that the validation waits for.
+    await fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
+    await act(() => jest.advanceTimersToNextTimerAsync());
+
+    expect(screen.getByRole('progressbar', { name: 'Checking the file' })).toBeOnTheScreen();
   });
 
   test('says so when the file adds nothing', async () => {

@@ -17,7 +17,11 @@ import { deleteAllData } from './deleteAllData';
 import { exportBackup } from './exportBackup';
 import { importBackup, previewImport } from './importBackup';
 
-const FIXTURE_BACKUP = parseBackup(readFixtureExport());
+let fixtureBackup;
+
+beforeAll(async () => {
+  fixtureBackup = await parseBackup(readFixtureExport());
+});
 
 async function createContext(records = {}) {
   const context = await startApp(createFakeServices(createTestDatabaseFile()));
@@ -30,9 +34,9 @@ async function exportText(context, options) {
   return context.services.files.jsonFiles.at(-1).text;
 }
 
-function previewText(context, text) {
+function previewText(context, text, options) {
   context.services.files.pickResult = { status: 'picked', text };
-  return previewImport(context);
+  return previewImport(context, options);
 }
 
 async function exportDeleteAndImport(context) {
@@ -52,8 +56,8 @@ describe('export, delete all data, import', () => {
     await fc.assert(
       fc.asyncProperty(textArbitrary, async (text) => {
         const context = await createContext({
-          ...FIXTURE_BACKUP,
-          checkIns: FIXTURE_BACKUP.checkIns.map((checkIn) => ({ ...checkIn, sittingNote: text })),
+          ...fixtureBackup,
+          checkIns: fixtureBackup.checkIns.map((checkIn) => ({ ...checkIn, sittingNote: text })),
           thoughtRecords: [
             buildThoughtRecord('2027-01-01', {
               situation: text,
@@ -115,10 +119,10 @@ describe('exportBackup', () => {
   });
 
   test('succeeds when the database cannot be written', async () => {
-    const context = await createContext(FIXTURE_BACKUP);
+    const context = await createContext(fixtureBackup);
     context.services.databaseFile.setWritesFailing(true);
 
-    expect(JSON.parse(await exportText(context)).checkIns).toEqual(FIXTURE_BACKUP.checkIns);
+    expect(JSON.parse(await exportText(context)).checkIns).toEqual(fixtureBackup.checkIns);
   });
 
   test('does not record lastExportStartedAt when sharing fails', async () => {
@@ -131,12 +135,55 @@ describe('exportBackup', () => {
   });
 });
 
+describe('progress of an import', () => {
+  const counts = { checkInCount: 1100, thoughtRecordCount: 0, assessmentCount: 0 };
+  const { checkIns } = generateDailyHistory('2027-01-14', counts);
+  const backup = buildBackup({ checkIns });
+
+  test('rises through the validation and the read of the preview', async () => {
+    const context = await createContext({ checkIns: checkIns.slice(0, 800) });
+    const percents = [];
+
+    await previewText(context, JSON.stringify(backup), {
+      onProgress: (fraction) => percents.push(Math.round(fraction * 100)),
+    });
+
+    expect(percents).toEqual([0, 36, 73, 90, 100]);
+  });
+
+  test('lets a timer run between pages of the validation', async () => {
+    const timerCounts = [];
+    let timerCount = 0;
+
+    await previewText(await createContext(), JSON.stringify(backup), {
+      onProgress() {
+        timerCounts.push(timerCount);
+        setTimeout(() => (timerCount += 1));
+      },
+    });
+
+    expect(timerCounts).toEqual([0, 1, 2]);
+  });
+
+  test('rises through the read and the write of the merge', async () => {
+    const context = await createContext({ checkIns: checkIns.slice(0, 300) });
+    const percents = [];
+
+    await importBackup(context, {
+      backup,
+      onProgress: (fraction) => percents.push(Math.round(fraction * 100)),
+    });
+
+    expect(percents).toEqual([20, 60, 100]);
+  });
+});
+
 describe('importBackup', () => {
   test('plans no change for a file that was already imported', async () => {
     const context = await createContext({
       checkIns: [buildCheckIn('2027-01-04', { sittingNote: 'Local note' })],
     });
-    await importBackup(context, { backup: FIXTURE_BACKUP });
+    await importBackup(context, { backup: fixtureBackup });
 
     const { plan } = await previewText(context, readFixtureExport());
 
@@ -148,7 +195,7 @@ describe('importBackup', () => {
     const expected = await selectUserData(context.database);
     context.services.databaseFile.shouldFail = (sql) => sql.includes('INTO thoughtRecords');
 
-    await expect(importBackup(context, { backup: FIXTURE_BACKUP })).rejects.toThrow();
+    await expect(importBackup(context, { backup: fixtureBackup })).rejects.toThrow();
 
     expect(await selectUserData(context.database)).toEqual(expected);
   });

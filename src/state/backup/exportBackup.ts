@@ -1,7 +1,8 @@
-import { selectUserData, type ProgressListener } from '@/database/backupRepository';
+import { selectUserData } from '@/database/backupRepository';
 import { BACKUP_FORMAT } from '@/domain/backup';
 import { serializeBackup } from '@/domain/backupSerializer';
 import { toLocalDate } from '@/domain/localDate';
+import type { ProgressListener } from '@/domain/progress';
 import { toTimestamp } from '@/domain/timestamp';
 import type { AppContext } from '../AppContext';
 import { updateDeviceSettings } from '../deviceSettings';
