@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { StoreResult, SubscriptionProduct } from '@/domain/billing';
 import { useAction } from '../useAction';
 import { useAccessState } from './entitlement';
@@ -18,24 +19,25 @@ export function useStoreActions(): StoreActions {
   const purchase = useAction(purchaseSubscription);
   const restore = useAction(restorePurchases);
   const isSubscribed = useAccessState().kind === 'subscribed';
-  const isBusy = purchase.isPending || restore.isPending;
-  // A purchase that was pending or had failed can complete later, outside this hook.
-  const purchaseResult = isSubscribed ? undefined : purchase.data;
+  const [wasSubscribedAtStart, setWasSubscribedAtStart] = useState(false);
+  const result = restore.data ?? purchase.data ?? null;
+  // A request that was pending, failed or timed out can complete later, outside this hook.
+  const isOutdated = isSubscribed && !wasSubscribedAtStart && result !== 'restored';
+
+  function startRequest(runRequest: () => void): void {
+    if (purchase.isPending || restore.isPending) return;
+    purchase.reset();
+    restore.reset();
+    setWasSubscribedAtStart(isSubscribed);
+    runRequest();
+  }
 
   return {
-    result: restore.data ?? purchaseResult ?? null,
-    hasWriteError: restore.isError || (purchase.isError && !isSubscribed),
+    result: isOutdated ? null : result,
+    hasWriteError: !isOutdated && (purchase.isError || restore.isError),
     isPurchasing: purchase.isPending,
     isRestoring: restore.isPending,
-    startPurchase(product) {
-      if (isBusy) return;
-      restore.reset();
-      purchase.mutate(product);
-    },
-    startRestore() {
-      if (isBusy) return;
-      purchase.reset();
-      restore.mutate();
-    },
+    startPurchase: (product) => startRequest(() => purchase.mutate(product)),
+    startRestore: () => startRequest(restore.mutate),
   };
 }
