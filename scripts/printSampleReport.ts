@@ -14,6 +14,8 @@ import { findChromium } from './findChromium';
 import { OUTPUT_DIRECTORY } from './screenshots/captureState';
 
 const CURRENT_LOCAL_DATE = '2027-01-14';
+/** Leaves a margin for a phone's print engine, whose fonts and scale differ from Chromium's. */
+const PRINT_SCALE = 1.07;
 const DATE_FORMAT = createDateFormat({
   languageTag: 'en-US',
   regionCode: 'US',
@@ -77,7 +79,9 @@ async function printSamples(): Promise<void> {
       await page.setContent(renderReportHtml(data, DATE_FORMAT));
       for (const format of ['a4', 'letter']) {
         const outputPath = path.join(OUTPUT_DIRECTORY, `report-${name}.${format}.pdf`);
-        const pageCount = countPages(await page.pdf({ path: outputPath, format }));
+        const pageCount = countPages(
+          await page.pdf({ path: outputPath, format, scale: PRINT_SCALE }),
+        );
         console.log(`${outputPath}: page count ${pageCount}`);
         if (!data.shouldIncludeNotes && pageCount !== 1) {
           console.error(`${outputPath}: expected page count 1`);

@@ -25,7 +25,7 @@ import { REPORT_COLORS, REPORT_FONT_FAMILY, REPORT_STYLES } from './reportStyles
 
 /** More rows would not fit on one page. */
 const MAX_ASSESSMENT_COUNT = 4;
-const CHART_SIZE = { width: 720, height: 230, fontSize: 12 };
+const CHART_SIZE = { width: 720, height: 190, fontSize: 12 };
 const AXIS_LABEL_COUNT = 5;
 
 /** A self-contained document: one page, then the notes if `data.shouldIncludeNotes`. */

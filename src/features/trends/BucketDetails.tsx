@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FocusedHeading } from '@/components/FocusedHeading';
 import { SUBSCALE_NAMES } from '@/content/assessmentLabels';
 import { describeStrain, listDimensionValues } from '@/content/trendText';
 import { SUBSCALES, type CompletedAssessment } from '@/domain/assessment';
@@ -13,7 +14,7 @@ import { useDateFormat } from '@/state/dateFormat';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
-import { Caption, Heading, Text } from '@/ui/Text';
+import { Caption, Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { RADIUS, SIZE, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
@@ -47,9 +48,9 @@ export function BucketDetails({
   const getBucketLabel = useBucketLabel();
   const { checkInCount } = bucket;
   const title = (
-    <Heading variant="captionStrong" aria-live="polite">
+    <FocusedHeading variant="captionStrong" aria-live="polite">
       {getBucketLabel(bucket)}
-    </Heading>
+    </FocusedHeading>
   );
 
   return (
