@@ -53,11 +53,6 @@ export const TREND_STATES: ScreenState[] = [
     scenario: 'sustained-strain-after-caring',
     steps: [SCROLL_TO_INSIGHT],
   },
-  {
-    name: 'report-loading',
-    scenario: 'three-months',
-    steps: [...openTrends(), holdReads, OPEN_REPORT],
-  },
   { name: 'report-options', scenario: 'three-months', steps: openTrends(OPEN_REPORT) },
   {
     name: 'report-notes',
