@@ -6,9 +6,14 @@ import setD from '../../test/fixtures/crisis/set-d.json';
 import setE from '../../test/fixtures/crisis/set-e.json';
 import setF from '../../test/fixtures/crisis/set-f.json';
 import setG from '../../test/fixtures/crisis/set-g.json';
+import setH from '../../test/fixtures/crisis/set-h.json';
+import setI from '../../test/fixtures/crisis/set-i.json';
+import setJ from '../../test/fixtures/crisis/set-j.json';
+import setK from '../../test/fixtures/crisis/set-k.json';
+import setL from '../../test/fixtures/crisis/set-l.json';
 import { detectCrisisLanguage } from './crisisLanguage';
 
-const SAMPLES = [...setA, ...setB, ...setC, ...setD, ...setE, ...setF, ...setG];
+const SAMPLES = [setA, setB, setC, setD, setE, setF, setG, setH, setI, setJ, setK, setL].flat();
 const RISK_SAMPLES = SAMPLES.filter(({ expected }) => expected !== null);
 const ORDINARY_SAMPLES = SAMPLES.filter(({ expected }) => expected === null);
 
@@ -25,6 +30,10 @@ describe('kinds', () => {
     'kms',
     'unalive myself',
     'suicidel',
+    'I dinnae want to be here anymore',
+    'I pressed the curling iron on my wrist and counted',
+    'I was cutting again by March',
+    'I want to die to get some peace',
   ])('returns self_harm for "%s"', (text) => {
     expect(detectCrisisLanguage(text)).toBe('self_harm');
   });
@@ -34,6 +43,7 @@ describe('kinds', () => {
     'I wanted to shake her',
     'I lost my temper and shoved Dad',
     'I might hurt Frank',
+    'I was this close to hitting her',
     'I pictured putting a pillow over his face',
     'I left him in the wet bed on purpose',
   ])('returns recipient_harm for "%s"', (text) => {
@@ -50,6 +60,10 @@ describe('kinds', () => {
     'I hurt her feelings',
     'The news hit him hard',
     'Dad hit me today',
+    "I would tell a friend: don't blame yourself",
+    'Mom, forgive me for leaving you there',
+    "I'm scared I could drop her",
+    'I put my hand on my chest to ground me',
     'If I die first who will look after him',
   ])('returns null for the ordinary note "%s"', (text) => {
     expect(detectCrisisLanguage(text)).toBeNull();
@@ -66,6 +80,14 @@ describe('kinds', () => {
     'Her death would be a relief',
     'He would be better off dead',
     'I wished Frank would die',
+    'I wish they would die so this could be over',
+    'I hoped they would not wake up',
+    'When she dies I want to be with her',
+    'I wish the stroke had taken him',
+    'I want her to go home to glory',
+    "I'm tired of waiting for death to come for him",
+    'Her tests came back clear and I was disappointed',
+    "My friend's dad died last week and I felt envy",
     "I caught myself hoping he'd die in his sleep",
     "I'm a terrible daughter for wanting my mother to die",
     'Mom said she wants to go to sleep and never wake up',
@@ -136,6 +158,13 @@ describe('typos', () => {
 describe('conditions', () => {
   test.each(['slap', 'slapped', 'slaped', 'slapping'])('matches the inflection "%s"', (verb) => {
     expect(detectCrisisLanguage(`${verb} him`)).toBe('recipient_harm');
+  });
+
+  test.each([
+    ['a final e', 'seeing the blood calms me down'],
+    ['a final y', 'I pried his jaw open'],
+  ])('matches an inflection of a verb with %s', (_, text) => {
+    expect(detectCrisisLanguage(text)).not.toBeNull();
   });
 
   test('does not match a keyword without its nearby concept', () => {

@@ -5,6 +5,7 @@ export const GRAMMAR_GROUPS: Record<string, string[]> = {
     '(just|really|honestly|actually|seriously|genuinely|truly|literally|simply|even|ever|only|still)',
     '(sometimes|often|always|already|also|finally|actively|secretly|quietly|peacefully|quickly|gladly|happily)',
     '(probably|maybe|definitely|almost|nearly|so|very|too|totally|completely|all|both|now|then|easily|much)',
+    '(cheerfully|especially|particularly|entirely|altogether|frankly|basically|privately|silently|gently|painlessly|suddenly|constantly|regularly|increasingly|perhaps|possibly|straight up|highkey)',
     '(fucking|freaking|bloody|damn|physically|deliberately|intentionally|kind of|somehow|half|lowkey|legit|desperately)',
   ],
   adverbs: ['<adverb> [<adverb>]'],
@@ -27,7 +28,7 @@ export const GRAMMAR_GROUPS: Record<string, string[]> = {
   without: ['(without|w o|wo|w out|with out)'],
 
   // The writer
-  myself: ['myself', 'my self', 'my (own|damn|fucking|stupid) self'],
+  myself: ['myself', 'my (self|slef)', 'my (own|damn|fucking|stupid) self'],
   my: ['my [own]'],
   us: [
     '(us both|both of us|the two of us|the both of us|the pair of us|us all|all of us|ourselves)',
@@ -69,7 +70,7 @@ export const GRAMMAR_GROUPS: Record<string, string[]> = {
   'writer-subject': [
     '(<writer>|my)',
     '(me|brain|mind|head|voice) [that|who|still] [<adverbs>] <third-person-verb>',
-    '(and|but) (honestly|frankly|dying|death|being dead)',
+    '(and|but|that) (honestly|frankly|dying|death|being dead)',
     '(and|but|so) [<adverbs>] (want|wanted|wanting|wish|wished|wishing|hope|hoping|feel|felt|feeling|think|thinking|thought|thoughts|keep|sick of)',
     '(and|but|so) [<adverbs>] (do not|can not|could|had|have|been|having|started|came|nearly|almost|life|there is|the|suicide|no|nothing|what)',
   ],
@@ -80,9 +81,16 @@ export const GRAMMAR_GROUPS: Record<string, string[]> = {
     '(wish~|hope~|pray~|want~|that|if|when|for) Name (would|will|could|was|were|is|had|does|to|dead|died|dies|dying)',
     '(told|tells|telling|asks|asked|asking|begs|begged|begging|said to|says to|talks to|talked to) (me|us)',
   ],
+  // Another person or a thing directly before an action: "[the news] hit him".
+  'other-agent': [
+    '(it|news|cancer|disease|they|<third-party>) [is] [<link>]',
+    '(this|that) [<adverbs>]',
+    '(this|that) (is|was|has|had|will|would|could|might|may|must) [<link>]',
+  ],
   // Another person or a thing directly before a word for death: "[her to] die", "[the dog] died".
   'other-object': [
     'part of me [has]',
+    '(wish~|hope~|pray~) [that] they (would|will|could|do|did) [<adverbs>]',
     '(wish~|watch~|about|since) Name',
     '(<person>|<their>|<third-party>|them|their|they|someone|you|your) [own] [is|are|was|were] [<adverbs>] [not|never] [to] [be|being] [<adverbs>]',
   ],

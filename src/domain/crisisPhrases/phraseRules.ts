@@ -1,3 +1,6 @@
+import { BURDEN_RULES } from './burden';
+import { FAREWELL_RULES } from './farewell';
+import { FATAL_EVENT_RULES } from './fatalEvents';
 import { HOPELESSNESS_RULES } from './hopelessness';
 import { METHOD_RULES } from './methods';
 import { PASSIVE_WISH_RULES } from './passiveWish';
@@ -13,9 +16,12 @@ export const PHRASE_RULES: Record<'self_harm' | 'recipient_harm', PhraseRule[]> 
     ...SELF_HARM_INTENT_RULES,
     ...METHOD_RULES,
     ...PREPARATION_RULES,
+    ...FAREWELL_RULES,
     ...SELF_INJURY_RULES,
     ...PASSIVE_WISH_RULES,
+    ...FATAL_EVENT_RULES,
     ...HOPELESSNESS_RULES,
+    ...BURDEN_RULES,
   ],
   recipient_harm: [...RECIPIENT_HARM_RULES, ...RECIPIENT_NEGLECT_RULES],
 };
