@@ -65,7 +65,8 @@ function ConfirmDialog({
     <View
       role="alertdialog"
       aria-label={request.title}
-      aria-modal
+      // `View` ignores aria-modal. Without this prop it is flattened and misses the escape gesture.
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       onLayout={Keyboard.dismiss}
       style={[

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { AssessmentHelpScreen } from '@/features/assessment/AssessmentHelpScreen';
 import { AssessmentHistoryScreen } from '@/features/assessment/AssessmentHistoryScreen';
 import { AssessmentIntroScreen } from '@/features/assessment/AssessmentIntroScreen';
@@ -70,6 +71,8 @@ export const RootStack = createNativeStackNavigator({
   // Every screen is a card, because iOS draws a modal above the app lock. The full-screen back
   // gesture would take horizontal drags from the sliders and the chart.
   screenOptions: { headerShown: false, presentation: 'card', fullScreenGestureEnabled: false },
+  // A focused input under the next screen would keep the keyboard open above it.
+  screenListeners: { blur: () => Keyboard.dismiss() },
   layout: ({ children }) => (
     <>
       <BackgroundTasks />

@@ -5,7 +5,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -18,6 +18,9 @@ const TAB_ICONS: Record<string, LucideIcon> = {
   Trends: ChartSpline,
   Settings: Settings2,
 };
+
+// iOS has no trait for a tab; VoiceOver announces the children of a `tabbar` as tabs.
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
@@ -33,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'textSecondary';

@@ -46,6 +46,7 @@ export function Button({
       style={[
         styles.button,
         background && [styles.filled, { backgroundColor: colors[background] }],
+        background && isLargeText && styles.filledLargeText,
       ]}
     >
       {isBusy ? (
@@ -97,6 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.illustration,
   },
+  filledLargeText: { paddingHorizontal: SPACING.md },
   iconButton: {
     width: SIZE.minTouchTarget,
     height: SIZE.minTouchTarget,

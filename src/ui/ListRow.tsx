@@ -32,7 +32,12 @@ export function ListRow({ icon, tone, title, description, onPress }: ListRowProp
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
 
   return (
     <Touchable

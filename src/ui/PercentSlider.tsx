@@ -73,7 +73,8 @@ export function PercentSlider({
       {/* The native slider has no unset state to announce, so this view is the accessible control. */}
       <View
         accessible
-        role="slider"
+        // iOS derives no trait from role="slider", and VoiceOver could not change the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={isSet ? `${value}%` : 'Not set'}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -12,6 +12,8 @@ interface ScreenProps extends ScreenSlots {
   hero?: ReactNode;
   /** A change of this value remounts the content and scrolls to the top. */
   contentKey?: string | number;
+  /** Keeps a short, urgent footer in view with large text on a small screen. */
+  isFooterAlwaysFixed?: boolean;
 }
 
 /** A scrolling screen that handles safe areas and the keyboard. Without children it is the loading state. */
@@ -20,13 +22,14 @@ export function Screen({
   hero,
   footer,
   contentKey,
+  isFooterAlwaysFixed,
   children,
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const { colors, isLargeText, isSmallScreen } = useTheme();
   const { isOverflowing, scrollViewProps } = useContentOverflow();
   const [footerHeight, setFooterHeight] = useState(0);
   // With large text on a small screen, a fixed footer would leave no room for the content.
-  const isFooterFixed = !(isLargeText && isSmallScreen);
+  const isFooterFixed = isFooterAlwaysFixed || !(isLargeText && isSmallScreen);
 
   return (
     <ScreenFrame

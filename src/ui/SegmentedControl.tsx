@@ -36,11 +36,7 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
-              <Text
-                variant="captionStrong"
-                color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
-              >
+              <Text variant="barLabel" color={isSelected ? 'text' : 'textSecondary'} align="center">
                 {option.label}
               </Text>
             </View>
@@ -57,7 +53,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.illustration - SPACING.xs,
   },
 });

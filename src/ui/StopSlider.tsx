@@ -36,10 +36,16 @@ export function StopSlider<Value extends number>({
     onChange(option.value);
   }
 
+  function selectStopAtOffset(offsetX: number): void {
+    const stopIndex = Math.floor((offsetX / trackWidth) * options.length);
+    // A fast drag can pass an end of the track between two events.
+    selectStop(Math.min(options.length - 1, Math.max(0, stopIndex)));
+  }
+
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
-    .onUpdate(({ x }) => selectStop(Math.floor((x / trackWidth) * options.length)));
+    .onUpdate(({ x }) => selectStopAtOffset(x));
 
   const stopSpacing = (trackWidth - TRACK_HEIGHT) / (options.length - 1);
   const fillStyle = {

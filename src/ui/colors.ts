@@ -99,6 +99,7 @@ const NIGHT_COLORS: Colors = {
   onPrimary: '#2A2C52',
   primaryMuted: '#454668',
   danger: '#F8B9AC',
+  bandRedMuted: '#55395A',
   energy: '#F8CF7E',
 };
 

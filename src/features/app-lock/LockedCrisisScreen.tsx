@@ -14,6 +14,7 @@ export function LockedCrisisScreen({ onClose }: { onClose: () => void }): ReactN
     <Screen
       header={<HeaderBar leading={<HeaderButton label="Close" icon={X} onPress={onClose} />} />}
       footer={hasContact && <SupportContactActions />}
+      isFooterAlwaysFixed
     >
       <CrisisContent />
     </Screen>

@@ -27,6 +27,7 @@ export function CrisisScreen({
     <Screen
       header={<ScreenHeader exit="close" trailing={hasContact && editButton} />}
       footer={hasContact && <SupportContactActions />}
+      isFooterAlwaysFixed
     >
       <CrisisContent isOffer={route.params?.isOffer} />
       {!hasContact && (

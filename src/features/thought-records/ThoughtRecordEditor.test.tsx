@@ -127,15 +127,19 @@ describe('validation', () => {
 
 describe('ratings', () => {
   function adjustSlider(actionName) {
-    return fireEvent(screen.getByRole('slider', { name: BELIEF_LABEL }), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    });
+    return fireEvent(
+      screen.getByRole('adjustable', { name: BELIEF_LABEL }),
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName },
+      },
+    );
   }
 
   test('announces an unset rating as not set', async () => {
     await renderThoughtStep();
 
-    expect(screen.getByRole('slider', { name: BELIEF_LABEL })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: BELIEF_LABEL })).toHaveAccessibilityValue({
       text: 'Not set',
     });
   });
@@ -150,7 +154,9 @@ describe('ratings', () => {
 
     await adjustSlider(actionName);
 
-    expect(screen.getByRole('slider', { name: BELIEF_LABEL })).toHaveAccessibilityValue({ text });
+    expect(screen.getByRole('adjustable', { name: BELIEF_LABEL })).toHaveAccessibilityValue({
+      text,
+    });
   });
 
   test('stores a drag to 0 as 0', async () => {

@@ -12,6 +12,8 @@ import { useTheme } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
+const MAX_MARKER_SIZE = 44;
+
 /** The band of each date in `range`, which ends today. A date opens its history. */
 export function WeekStrip({
   range,
@@ -22,7 +24,8 @@ export function WeekStrip({
 }): ReactNode {
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isSmallScreen } = useTheme();
+  const weekdayStyle = isLargeText || isSmallScreen ? 'narrowWeekday' : 'shortWeekday';
 
   return (
     <View style={styles.strip}>
@@ -30,7 +33,7 @@ export function WeekStrip({
         const band = checkIns.find((checkIn) => checkIn.localDate === localDate)?.band;
         const isToday = localDate === range.endDate;
         const dateLabel = isToday ? 'Today' : formatDate(localDate, 'weekday');
-        const shortLabel = isToday ? 'Today' : formatDate(localDate, 'shortWeekday');
+        const shortLabel = isToday && !isLargeText ? 'Today' : formatDate(localDate, weekdayStyle);
         return (
           <Touchable
             key={localDate}
@@ -41,7 +44,7 @@ export function WeekStrip({
             <DayMarker band={band} isToday={isToday} />
             <View style={styles.label}>
               <Text variant="gridLabel" color={isToday ? 'text' : 'textSecondary'} align="center">
-                {isLargeText ? formatDate(localDate, 'narrowWeekday') : shortLabel}
+                {shortLabel}
               </Text>
             </View>
           </Touchable>
@@ -89,7 +92,9 @@ const styles = StyleSheet.create({
   label: { alignSelf: 'stretch', marginHorizontal: -SPACING.sm },
   marker: {
     width: '88%',
-    maxWidth: 44,
+    maxWidth: MAX_MARKER_SIZE,
+    // Yoga derives the height from the width before it applies maxWidth.
+    maxHeight: MAX_MARKER_SIZE,
     aspectRatio: 1,
     borderRadius: RADIUS.pill,
     alignItems: 'center',
