@@ -73,9 +73,7 @@ function Startup(): ReactNode {
 }
 
 function RunningApp(): ReactNode {
-  const { system } = useServices();
   useTimeRefresh();
-  useEffect(() => system.hideSplashScreen(), [system]);
 
   return (
     <AppLockGate>

@@ -1,6 +1,8 @@
+import { upsertDeviceSettings } from '@/database/deviceSettingsRepository';
 import { MAX_NOTE_LENGTH } from '@/domain/checkIn';
+import { DEFAULT_DEVICE_SETTINGS } from '@/domain/deviceSettings';
 import { addDays } from '@/domain/localDate';
-import { buildCheckIn, buildTimestamp } from '../builders';
+import { buildCheckIn, buildThoughtRecord, buildTimestamp } from '../builders';
 import {
   generateDailyHistory,
   generateRisingStrainHistory,
@@ -25,6 +27,31 @@ async function seedFirstWeeks(context: SeedContext): Promise<void> {
   await seedPreviousStrains(context, [45, 50, 40, 55, 35, 30, 50, null, 55, 35]);
 }
 
+/** A red check-in today, with support as its most strained dimension, and its permission. */
+async function seedPendingRest(context: SeedContext): Promise<void> {
+  const localDate = context.currentLocalDate;
+  await seedRecords(context, {
+    checkIns: [
+      buildCheckIn(localDate, {
+        energy: 3,
+        guilt: 4,
+        support: 1,
+        selfCompassion: 3,
+        sittingWeight: 4,
+      }),
+    ],
+    restPermissions: [
+      {
+        id: 'rest',
+        localDate,
+        triggerReason: 'streak',
+        response: 'pending',
+        createdAt: buildTimestamp(localDate),
+      },
+    ],
+  });
+}
+
 export const DAILY_SCENARIOS: Record<string, Scenario> = {
   'first-launch': () => Promise.resolve(),
   'first-day': seedOnboardedUser,
@@ -45,28 +72,18 @@ export const DAILY_SCENARIOS: Record<string, Scenario> = {
     await seedRecords(context, { checkIns: [buildCheckIn(context.currentLocalDate, answers)] });
   },
   async 'rest-needed'(context) {
-    const localDate = context.currentLocalDate;
     await seedOnboardedUser(context);
     await seedPreviousStrains(context, [50, 45, null, 70, 75, 60]);
+    await seedPendingRest(context);
+  },
+  /** The Rest card, a next step, an insight, the reminder offer and a thought record draft all apply. */
+  async 'all-suggestions'(context) {
+    await seedOnboardedUser(context);
+    await upsertDeviceSettings(context.database, DEFAULT_DEVICE_SETTINGS);
+    await seedPreviousStrains(context, [70, 75, 65, 80, 70, 75, 70]);
+    await seedPendingRest(context);
     await seedRecords(context, {
-      checkIns: [
-        buildCheckIn(localDate, {
-          energy: 3,
-          guilt: 4,
-          support: 1,
-          selfCompassion: 3,
-          sittingWeight: 4,
-        }),
-      ],
-      restPermissions: [
-        {
-          id: 'rest',
-          localDate,
-          triggerReason: 'streak',
-          response: 'pending',
-          createdAt: buildTimestamp(localDate),
-        },
-      ],
+      thoughtRecords: [buildThoughtRecord(context.currentLocalDate, { status: 'draft' })],
     });
   },
   async 'long-text'(context) {

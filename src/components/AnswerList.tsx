@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DIMENSION_TEXT } from '@/content/dimensions';
-import { DIMENSIONS, RATINGS, type CheckInAnswers } from '@/domain/checkIn';
-import { Column, Row } from '@/ui/layout';
+import {
+  DIMENSIONS,
+  RATINGS,
+  type CheckInAnswers,
+  type Dimension,
+  type Rating,
+} from '@/domain/checkIn';
+import { Column } from '@/ui/layout';
 import { Caption, Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
@@ -11,59 +17,63 @@ const MIN_WIDTH_FOR_METERS = 360;
 
 /** The five answers of a check-in, each as a meter and a word. */
 export function AnswerList({ answers }: { answers: CheckInAnswers }): ReactNode {
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const hasMeters = useWindowDimensions().width >= MIN_WIDTH_FOR_METERS && !isLargeText;
 
   return (
-    <Column gap="sm">
+    <Column gap={isLargeText ? 'md' : 'sm'}>
       {DIMENSIONS.map((dimension) => {
         const { name, answerLabels } = DIMENSION_TEXT[dimension];
         const answerLabel = answerLabels[answers[dimension]];
         return (
-          <Row
+          <View
             key={dimension}
             accessible
             aria-label={`${name}: ${answerLabel}`}
-            canWrap={!hasMeters}
-            justify="space-between"
-            gap="xs"
+            style={!isLargeText && styles.row}
           >
             <View style={hasMeters && styles.name}>
-              <Text variant="caption">{name}</Text>
+              <Text variant={isLargeText ? 'captionStrong' : 'caption'}>{name}</Text>
             </View>
-            {hasMeters && (
-              <View style={styles.meter}>
-                {RATINGS.map((rating) => (
-                  <View
-                    key={rating}
-                    style={[
-                      styles.segment,
-                      {
-                        backgroundColor:
-                          colors[
-                            rating <= answers[dimension]
-                              ? dimension
-                              : (`${dimension}Muted` as const)
-                          ],
-                      },
-                    ]}
-                  />
-                ))}
-              </View>
-            )}
+            {hasMeters && <RatingMeter dimension={dimension} rating={answers[dimension]} />}
             <View style={hasMeters && styles.answer}>
-              <Caption align="right">{answerLabel}</Caption>
+              <Caption align={isLargeText ? 'left' : 'right'}>{answerLabel}</Caption>
             </View>
-          </Row>
+          </View>
         );
       })}
     </Column>
   );
 }
 
+function RatingMeter({ dimension, rating }: { dimension: Dimension; rating: Rating }): ReactNode {
+  const { colors } = useTheme();
+  const filledStyle = { backgroundColor: colors[dimension] };
+  const emptyStyle = { backgroundColor: colors[`${dimension}Muted`] };
+
+  return (
+    <View style={styles.meter}>
+      {RATINGS.map((segmentRating) => (
+        <View
+          key={segmentRating}
+          style={[styles.segment, segmentRating <= rating ? filledStyle : emptyStyle]}
+        />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  name: { flex: 8 },
-  meter: { flex: 5, flexDirection: 'row', gap: 3, paddingVertical: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  // Each basis fits the column's longest text on one line at 360 points.
+  name: { flexGrow: 1, flexBasis: 116 },
+  answer: { flexGrow: 1, flexBasis: 104 },
+  meter: { flexGrow: 4, flexBasis: 48, flexDirection: 'row', gap: 3, paddingVertical: SPACING.sm },
   segment: { flex: 1, height: 8, borderRadius: RADIUS.pill },
-  answer: { flex: 7 },
 });

@@ -16,7 +16,7 @@ export function CrisisLink(): ReactNode {
   return <CrisisButton onPress={() => navigation.navigate('Crisis')} />;
 }
 
-/** For the lock and error screens, which have no navigator. */
+/** For the lock screen, which has no navigator. */
 export function CrisisButton({ onPress }: { onPress: () => void }): ReactNode {
   const { colors } = useTheme();
 

@@ -14,12 +14,19 @@ import { RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { SaveError } from './SaveError';
 
+interface RestCardProps {
+  permission: RestPermission;
+  /** Omits the illustration, where it would push the message below the screen's edge. */
+  isCompact?: boolean;
+}
+
 /** A pending rest permission. Its message opens the Rest screen. */
-export function RestCard({ permission }: { permission: RestPermission }): ReactNode {
+export function RestCard({ permission, isCompact }: RestCardProps): ReactNode {
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
   const answer = useAction(answerRestPermission);
   const { localDate, triggerReason } = permission;
+  const hasIllustration = !isLargeText && !isCompact;
 
   return (
     <NightTheme>
@@ -29,8 +36,10 @@ export function RestCard({ permission }: { permission: RestPermission }): ReactN
           accessibilityHint="Opens ideas for resting"
           onPress={() => navigation.navigate('Rest')}
         >
-          {!isLargeText && <RestScene />}
-          <View style={[styles.message, { marginTop: isLargeText ? SPACING.lg : -SPACING.xxl }]}>
+          {hasIllustration && <RestScene />}
+          <View
+            style={[styles.message, { marginTop: hasIllustration ? -SPACING.xxl : SPACING.lg }]}
+          >
             <Text variant="heading">{REST_PERMISSION_HEADLINE}</Text>
             <Caption>{REST_REASON_TEXT[triggerReason]}</Caption>
           </View>

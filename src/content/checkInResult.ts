@@ -1,5 +1,6 @@
 import type { BaselineComparison } from '@/domain/baseline';
-import type { Dimension, StrainBand } from '@/domain/checkIn';
+import type { StrainBand } from '@/domain/checkIn';
+import type { NextStepReason } from '@/domain/nextSteps';
 
 export const RESULT_HEADLINES: Record<StrainBand, string> = {
   green: "You're holding steady.",
@@ -7,17 +8,16 @@ export const RESULT_HEADLINES: Record<StrainBand, string> = {
   red: 'Today is a heavy one.',
 };
 
-/** The title of the next step, by the most strained dimension. */
-export const NEXT_STEP_TITLES: Record<Dimension, string> = {
+export const NEXT_STEP_TITLES: Record<NextStepReason, string> = {
   energy: 'You could use a breather',
   guilt: 'Guilt showed up today',
   support: 'Support felt thin today',
   selfCompassion: 'You could use some kindness',
   sittingWeight: 'Something is on your mind',
+  lowStrain: 'Keep a little of this for you',
+  restAccepted: 'You chose to rest today',
+  depleted: 'Rest would help, too',
 };
-
-/** The title of the next step when no dimension is strained. */
-export const LOW_STRAIN_NEXT_STEP_TITLE = 'Keep a little of this for you';
 
 const MAX_NEGLIGIBLE_DIFFERENCE = 5;
 const MIN_LARGE_DIFFERENCE = 20;

@@ -58,7 +58,7 @@ const ON_DUTY_ENTRIES: Entry[] = [
     ['sittingWeight', 'selfCompassion'],
     'breathing',
   ],
-  ['Ask someone to take one thing off your list', 'ask', ['support', 'energy'], 'helpRequest'],
+  ['Ask someone to take over a task', 'ask', ['support', 'energy'], 'helpRequest'],
   ['Tell one person what would help', 'ask', ['support', 'sittingWeight'], 'helpRequest'],
   [
     'Say to yourself what you would say to a friend',
@@ -75,11 +75,11 @@ const ON_DUTY_ENTRIES: Entry[] = [
 ];
 
 const OFF_DUTY_ENTRIES: Entry[] = [
-  ['If you can, lie down for twenty minutes', 'sleep', ['energy', 'guilt']],
+  ['If you can, lie down for a while', 'sleep', ['energy', 'guilt']],
   ['If you can, go to bed twenty minutes early', 'sleep', ['energy', 'selfCompassion']],
   ['If you can, take a shower without hurrying', 'wash', ['selfCompassion', 'energy']],
   ['If you can, walk to the corner and back', 'walk', ['sittingWeight', 'guilt']],
-  ['If you can, stand outside for five minutes', 'look', ['sittingWeight', 'support']],
+  ['If you can, step outside for a while', 'look', ['sittingWeight', 'support']],
   ['If you can, call a friend from another room', 'chat', ['support']],
   [
     'If you can, spend ten minutes on something you used to love',

@@ -2,6 +2,7 @@ import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigati
 import { useState, type ReactNode } from 'react';
 import { useAppContext } from '@/state/AppContext';
 import { useOnboardingStage } from '@/state/onboarding';
+import { useSplashScreenDismissal } from '@/state/useSplashScreenDismissal';
 import { useTheme } from '@/ui/theme';
 import { RootStack } from './RootStack';
 
@@ -16,6 +17,8 @@ export function Navigation(): ReactNode {
   const [initialState] = useState(
     isOnboarded && store.checkInDraft?.isFormOpen ? RESUMED_CHECK_IN_STATE : undefined,
   );
+  // After onboarding, Today hides it once its reads are complete.
+  useSplashScreenDismissal(!isOnboarded);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   return (

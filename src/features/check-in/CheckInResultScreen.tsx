@@ -2,22 +2,25 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { AnswerList } from '@/components/AnswerList';
 import { FocusedHeading } from '@/components/FocusedHeading';
-import { NextStepRows } from '@/components/NextStepRows';
+import { NextStepRow } from '@/components/NextStepRow';
 import { RestCard } from '@/components/RestCard';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StrainBandBadge } from '@/components/StrainBandBadge';
+import { useHeaderDate } from '@/components/useHeaderDate';
 import { describeBaselineComparison, RESULT_HEADLINES } from '@/content/checkInResult';
 import { compareWithBaseline, getBaselineRange } from '@/domain/baseline';
 import type { LocalDate } from '@/domain/localDate';
+import { listNextSteps } from '@/domain/nextSteps';
 import { useCheckIn, useCheckInsInRange } from '@/state/checkIns/checkInQueries';
-import { useDateFormat } from '@/state/dateFormat';
 import { useCurrentRestPermission } from '@/state/restPermissions';
+import { useHasAccess } from '@/state/subscription/entitlement';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
+import { Card, RowGroup } from '@/ui/Card';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Caption, Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
 import { StrainGauge } from './StrainGauge';
 
 type CheckInResultScreenProps = StaticScreenProps<{
@@ -29,11 +32,13 @@ type CheckInResultScreenProps = StaticScreenProps<{
 export function CheckInResultScreen({ route }: CheckInResultScreenProps): ReactNode {
   const { localDate, hasDateChanged } = route.params;
   const navigation = useNavigation();
-  const { formatDate } = useDateFormat();
+  const { isSmallScreen } = useTheme();
+  const dateText = useHeaderDate(localDate);
   const checkIn = useCheckIn(localDate);
   const baselineCheckIns = useCheckInsInRange(getBaselineRange(localDate));
   const restPermission = useCurrentRestPermission();
-  const header = <ScreenHeader exit="close" title={formatDate(localDate, 'weekdayMonthDay')} />;
+  const hasAccess = useHasAccess();
+  const header = <ScreenHeader exit="close" title={dateText} />;
 
   if (!checkIn || !baselineCheckIns || restPermission === undefined)
     return <Screen header={header} />;
@@ -56,11 +61,17 @@ export function CheckInResultScreen({ route }: CheckInResultScreenProps): ReactN
         <StrainGauge strain={checkIn.strain} band={checkIn.band} />
         <StrainBandBadge band={checkIn.band} />
       </Column>
-      {restPermission?.response === 'pending' && <RestCard permission={restPermission} />}
+      {restPermission?.response === 'pending' && (
+        <RestCard permission={restPermission} isCompact={isSmallScreen} />
+      )}
       <Card>
         <AnswerList answers={checkIn} />
       </Card>
-      <NextStepRows checkIn={checkIn} restPermission={restPermission} />
+      <RowGroup>
+        {listNextSteps(checkIn, restPermission, hasAccess).map((step) => (
+          <NextStepRow key={step.tool} step={step} />
+        ))}
+      </RowGroup>
       {checkIn.sittingNote !== null && (
         <Card gap="xs">
           <Text variant="label" color="textSecondary">

@@ -11,6 +11,8 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/ui/tokens';
 
+const SMALL_SCREEN_CROP = 18;
+
 interface QuestionCardProps {
   dimension: Dimension;
   rating: Rating | null;
@@ -38,7 +40,11 @@ export function QuestionCard({ dimension, rating, onChangeRating }: QuestionCard
     <>
       {hasIllustration && (
         <View style={styles.illustration}>
-          <DimensionScene name={dimension} value={rating} />
+          <DimensionScene
+            name={dimension}
+            value={rating}
+            bottomCrop={isSmallScreen ? SMALL_SCREEN_CROP : 0}
+          />
         </View>
       )}
       <Column gap="xs">

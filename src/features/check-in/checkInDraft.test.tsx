@@ -129,3 +129,12 @@ test('exits on Android back from the first card', async () => {
 
   expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
 });
+
+test('hides the splash screen when the app reopens on the form', async () => {
+  const { fakes, restartApp } = await openCheckIn(['Low']);
+  fakes.system.isSplashVisible = true;
+
+  await restartApp();
+
+  expect(fakes.system.isSplashVisible).toBe(false);
+});

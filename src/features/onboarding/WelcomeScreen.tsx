@@ -37,6 +37,8 @@ export function WelcomeScreen(): ReactNode {
   };
   const isFirstCard = cardIndex === 0;
   const isLastCard = cardIndex === CARD_COUNT - 1;
+  // On a small screen the privacy card needs the space for its backup warning.
+  const hasHorizon = !isLargeText && (isSmallScreen ? isFirstCard : !isLastCard);
 
   function showPreviousCard(): void {
     setCardIndex(cardIndex - 1);
@@ -82,8 +84,7 @@ export function WelcomeScreen(): ReactNode {
         />
       }
       hero={
-        !isLastCard &&
-        !isLargeText && (
+        hasHorizon && (
           <Horizon
             visibleHeight={isFirstCard && !isSmallScreen ? TALL_HORIZON_HEIGHT : undefined}
           />

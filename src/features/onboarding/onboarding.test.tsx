@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   acceptAndStartTrial,
   completeOnboarding,
@@ -68,4 +69,20 @@ test('returns to the previous card on Android back', async () => {
   await pressAndroidBack();
 
   expect(screen.getByRole('heading', { name: /This is for you/ })).toBeOnTheScreen();
+});
+
+test('dismisses the keyboard when Crisis opens above the form', async () => {
+  await renderApp();
+  await openDisclaimerCard();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressControl('In crisis?');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('hides the splash screen to show Welcome', async () => {
+  const { fakes } = await renderApp();
+
+  expect(fakes.system.isSplashVisible).toBe(false);
 });

@@ -1,15 +1,16 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useConfirmDialog } from '@/components/ConfirmDialog';
 import { CrisisGuidance } from '@/components/CrisisContent';
 import { FocusedHeading } from '@/components/FocusedHeading';
 import { getFailureKind, type FailureKind } from '@/state/failureKind';
-import { useServices } from '@/state/ServicesContext';
+import { useSplashScreenDismissal } from '@/state/useSplashScreenDismissal';
 import { Button } from '@/ui/Button';
 import { HeaderBar } from '@/ui/HeaderBar';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
 
 const FAILURE_TEXT: Record<FailureKind, { title: string; description: string }> = {
   database: {
@@ -36,13 +37,13 @@ interface RecoveryScreenProps {
 
 /** Replaces the app after a failed start, a failed read or a render error. */
 export function RecoveryScreen({ error, onRetry, onStartAgain }: RecoveryScreenProps): ReactNode {
-  const { system } = useServices();
+  const { isSmallScreen } = useTheme();
   const showConfirmDialog = useConfirmDialog();
   const [retryStatus, setRetryStatus] = useState<'idle' | 'pending' | 'finished'>('idle');
   const failureKind = getFailureKind(error);
   const { title, description } = FAILURE_TEXT[failureKind];
 
-  useEffect(() => system.hideSplashScreen(), [system]);
+  useSplashScreenDismissal(true);
 
   async function retryStartup(): Promise<void> {
     setRetryStatus('pending');
@@ -54,7 +55,7 @@ export function RecoveryScreen({ error, onRetry, onStartAgain }: RecoveryScreenP
     showConfirmDialog({
       title: 'Start again with an empty app?',
       message:
-        'Your check-ins and records will no longer appear. Their file is set aside on this phone, not erased, until you choose Delete all data.',
+        'Your records will no longer appear. They stay on this phone until you choose Delete all data.',
       confirmLabel: 'Set aside and start again',
       onConfirm: onStartAgain,
     });
@@ -72,7 +73,7 @@ export function RecoveryScreen({ error, onRetry, onStartAgain }: RecoveryScreenP
   );
 
   return (
-    <Screen header={<HeaderBar />} footer={footer}>
+    <Screen header={!isSmallScreen && <HeaderBar />} footer={footer}>
       <Column gap="xl">
         <Column gap="sm">
           <FocusedHeading>{title}</FocusedHeading>

@@ -8,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { Caption, Heading, Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
 import { SIZE, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
@@ -32,6 +33,7 @@ export function CheckInPrompt({ hasDraft }: { hasDraft: boolean }): ReactNode {
 
 export function CheckInSummary({ checkIn }: { checkIn: CheckIn }): ReactNode {
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const { localDate, strain, band } = checkIn;
 
   return (
@@ -41,12 +43,17 @@ export function CheckInSummary({ checkIn }: { checkIn: CheckIn }): ReactNode {
         onPress={() => navigation.navigate('CheckInResult', { localDate, hasDateChanged: false })}
         style={styles.score}
       >
-        <Row canWrap>
+        <Row>
           <Text variant="title">{strain}</Text>
-          <StrainBandBadge band={band} />
+          {!isLargeText && <StrainBandBadge band={band} />}
         </Row>
       </Touchable>
       <Button variant="text" label="Edit" onPress={() => navigation.navigate('CheckIn')} />
+      {isLargeText && (
+        <View aria-hidden style={styles.badgeRow}>
+          <StrainBandBadge band={band} />
+        </View>
+      )}
     </View>
   );
 }
@@ -61,5 +68,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     marginBottom: -SPACING.sm,
   },
-  score: { justifyContent: 'center', minHeight: SIZE.minTouchTarget, maxWidth: '100%' },
+  score: { justifyContent: 'center', minHeight: SIZE.minTouchTarget, flexGrow: 1 },
+  badgeRow: { width: '100%', flexDirection: 'row', paddingBottom: SPACING.sm },
 });

@@ -5,13 +5,14 @@ import { useProfile } from '@/state/profile';
 import { Horizon } from '@/ui/illustrations/Horizon';
 import { contentStyles } from '@/ui/ScreenFrame';
 import { Heading } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
 
 const SUNRISE_HOUR = 6;
 const SUNSET_HOUR = 19;
 const MAX_DISPLAY_NAME_LENGTH = 12;
 
 function getSalutation(hour: number): string {
-  // "Good morning" is the wrong thing to say to someone who is still awake at 2 a.m.
+  // Before 05:00 the user may not have slept yet, so the salutation names no time of day.
   if (hour < 5) return 'Hello';
   if (hour < 12) return 'Good morning';
   return hour < 17 ? 'Good afternoon' : 'Good evening';
@@ -20,7 +21,9 @@ function getSalutation(hour: number): string {
 export function Greeting(): ReactNode {
   const salutation = getSalutation(useStore().currentHour);
   const { firstName } = useProfile();
-  const variant = firstName && firstName.length > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display';
+  const { isLargeText } = useTheme();
+  const isNameLong = firstName !== null && firstName.length > MAX_DISPLAY_NAME_LENGTH;
+  const variant = isLargeText || isNameLong ? 'heading' : 'display';
   return (
     <Heading variant={variant}>{firstName ? `${salutation}, ${firstName}` : salutation}</Heading>
   );

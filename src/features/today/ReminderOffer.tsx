@@ -2,9 +2,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { NotificationPermissionNotice } from '@/components/NotificationPermissionNotice';
 import { SaveError } from '@/components/SaveError';
-import { getReminderRange } from '@/domain/reminderSchedule';
-import { useStore } from '@/state/AppContext';
-import { useCheckInsInRange } from '@/state/checkIns/checkInQueries';
 import { useDateFormat } from '@/state/dateFormat';
 import { useDeviceSettings } from '@/state/deviceSettings';
 import { useProfile } from '@/state/profile';
@@ -18,21 +15,13 @@ import { Notice } from '@/ui/Notice';
 import { Caption, Heading } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 
-/** Offers the reminder after a check-in, until the user answers once. */
+/** Offers the reminder until the user answers once, then confirms it. */
 export function ReminderOffer(): ReactNode {
-  const { currentLocalDate } = useStore();
-  // useReminderSync keeps this query loaded, so the offer appears with the rest of Today.
-  const checkIns = useCheckInsInRange(getReminderRange(currentLocalDate));
-  const isCheckedIn = checkIns?.some(({ localDate }) => localDate === currentLocalDate);
-  const { hasCaringEnded } = useProfile();
-  return isCheckedIn && !hasCaringEnded ? <OfferOrConfirmation /> : null;
-}
-
-function OfferOrConfirmation(): ReactNode {
   const { hasOfferedReminder } = useDeviceSettings();
-  const { reminderEnabled, reminderTime } = useProfile();
+  const { hasCaringEnded, reminderEnabled, reminderTime } = useProfile();
   const timeText = useDateFormat().formatTime(reminderTime);
   const setEnabled = useAction(setReminderEnabled);
+  if (hasCaringEnded) return null;
 
   if (reminderEnabled && !setEnabled.isIdle && !setEnabled.isError) {
     const message = `Your reminder is set for ${timeText}. You can change it in Settings.`;

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CrisisLink } from '@/components/CrisisButton';
-import { FreeToolRows } from '@/components/FreeToolRows';
-import { NextStepRows } from '@/components/NextStepRows';
 import { RestCard } from '@/components/RestCard';
+import { useHeaderDate } from '@/components/useHeaderDate';
 import { getTrailingRange } from '@/domain/localDate';
 import { useStore } from '@/state/AppContext';
-import { useCheckInsInRange } from '@/state/checkIns/checkInQueries';
-import { useDateFormat } from '@/state/dateFormat';
-import { useCurrentRestPermission } from '@/state/restPermissions';
+import { useSplashScreenDismissal } from '@/state/useSplashScreenDismissal';
+import { useTodayData } from '@/state/useTodayData';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
@@ -17,9 +15,7 @@ import { useTheme } from '@/ui/theme';
 import { SIZE, SPACING } from '@/ui/tokens';
 import { CheckInPrompt, CheckInSummary } from './CheckInStatus';
 import { Greeting, GreetingHero } from './Greeting';
-import { ReminderOffer } from './ReminderOffer';
-import { ThoughtRecordShortcut } from './ThoughtRecordShortcut';
-import { TodayInsight } from './TodayInsight';
+import { Suggestions } from './Suggestions';
 import { TrialNotice } from './TrialNotice';
 import { WeekStrip } from './WeekStrip';
 
@@ -27,46 +23,42 @@ const WEEK_DAY_COUNT = 7;
 
 export function TodayScreen(): ReactNode {
   const { isLargeText } = useTheme();
-  const { formatDate } = useDateFormat();
-  const { currentLocalDate, checkInDraft } = useStore();
-  const weekRange = getTrailingRange(currentLocalDate, WEEK_DAY_COUNT);
-  const weekCheckIns = useCheckInsInRange(weekRange);
-  const restPermission = useCurrentRestPermission();
+  const hasDraft = useStore().checkInDraft !== null;
+  const data = useTodayData();
+  useSplashScreenDismissal(data !== undefined);
+  if (!data) return <Screen header={<TodayHeader />} />;
 
-  const header = (
-    <View style={styles.header}>
-      <Row isFlexible>
-        <Text variant="barLabel" color="textSecondary">
-          {formatDate(currentLocalDate, 'weekdayMonthDay')}
-        </Text>
-      </Row>
-      <CrisisLink />
-    </View>
-  );
-
-  if (!weekCheckIns || restPermission === undefined) return <Screen header={header} />;
-
-  const checkIn = weekCheckIns.find(({ localDate }) => localDate === currentLocalDate);
-  const hasDraft = checkInDraft !== null;
+  const { localDate, checkIn, recentCheckIns, restPermission } = data;
   const isRestPending = restPermission?.response === 'pending';
   const hasHorizon = !isRestPending && !isLargeText;
 
   return (
-    <Screen header={header} hero={hasHorizon && <GreetingHero />}>
+    <Screen header={<TodayHeader />} hero={hasHorizon && <GreetingHero />}>
       {!hasHorizon && <Greeting />}
       {isRestPending && <RestCard permission={restPermission} />}
       {(!checkIn || hasDraft) && <CheckInPrompt hasDraft={hasDraft} />}
       <Card padding="none" gap="none">
         {checkIn && <CheckInSummary checkIn={checkIn} />}
-        <WeekStrip range={weekRange} checkIns={weekCheckIns} />
+        <WeekStrip range={getTrailingRange(localDate, WEEK_DAY_COUNT)} checkIns={recentCheckIns} />
       </Card>
-      {checkIn && <NextStepRows checkIn={checkIn} restPermission={restPermission} />}
-      <ReminderOffer />
-      <TodayInsight />
-      <ThoughtRecordShortcut />
-      <FreeToolRows />
+      <Suggestions data={data} />
       <TrialNotice />
     </Screen>
+  );
+}
+
+function TodayHeader(): ReactNode {
+  const dateText = useHeaderDate(useStore().currentLocalDate);
+
+  return (
+    <View style={styles.header}>
+      <Row isFlexible>
+        <Text variant="barLabel" color="textSecondary">
+          {dateText}
+        </Text>
+      </Row>
+      <CrisisLink />
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { parseDateTime } from '../../../dev/fakes/createFakeClock';
+import { DAILY_SCENARIOS } from '../../../dev/scenarios/dailyScenarios';
 import { completeCheckIn, WORST_ANSWERS } from '../../../test/checkInActions';
 import { renderApp } from '../../../test/renderApp';
 import { pressControl } from '../../../test/userActions';
@@ -77,4 +78,27 @@ test('opens Crisis from "In crisis?"', async () => {
   await pressControl('In crisis?');
 
   expect(screen.getByText('Call your local emergency number.')).toBeOnTheScreen();
+});
+
+test('hides the splash screen only after every card has rendered', async () => {
+  const insightCountsAtHide = [];
+
+  await renderApp({
+    async scenario(context) {
+      await DAILY_SCENARIOS['rising-strain'](context);
+      context.fakes.system.hideSplashScreen = () =>
+        insightCountsAtHide.push(screen.queryAllByLabelText('Hide for two weeks').length);
+    },
+  });
+
+  expect(insightCountsAtHide).toEqual([1]);
+});
+
+test("keeps the content mounted while the next day's data loads", async () => {
+  const { suspendApp } = await renderApp({ scenario: 'first-weeks' });
+  const checkInButton = screen.getByRole('button', { name: 'Check in' });
+
+  await suspendApp({ days: 1 });
+
+  expect(checkInButton).toBeOnTheScreen();
 });

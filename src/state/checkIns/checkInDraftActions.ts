@@ -20,5 +20,7 @@ export async function expireCheckInDraft({ services, database, store }: AppConte
   const draft = store.checkInDraft;
   const now = services.clock.getNow();
   if (!draft || !isDraftExpired(draft, now)) return;
-  store.checkInDraft = carryOverNote(draft, await selectCheckIn(database, draft.localDate), now);
+  const editedCheckIn = await selectCheckIn(database, draft.localDate);
+  // An edit during the read replaces the draft and renews it.
+  if (store.checkInDraft === draft) store.checkInDraft = carryOverNote(draft, editedCheckIn, now);
 }

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { InsightCard } from '@/components/InsightCard';
 import { SaveError } from '@/components/SaveError';
-import { dismissInsight, useTodayInsight } from '@/state/trends/insights';
+import type { TodayInsight } from '@/domain/insightTypes';
+import { dismissInsight } from '@/state/trends/insights';
 import { useAction } from '@/state/useAction';
 
-export function TodayInsight(): ReactNode {
-  const insight = useTodayInsight();
+export function DismissibleInsight({ insight }: { insight: TodayInsight }): ReactNode {
   const dismissal = useAction(dismissInsight);
-  if (!insight) return null;
 
   return (
     <>
