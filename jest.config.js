@@ -45,6 +45,8 @@ function createPlatformProject(displayName, preset) {
 module.exports = {
   // The first whole-app test in a file also transforms and loads React Native.
   testTimeout: 120_000,
+  // Restarts a worker above this heap size. After the worker's last file, Jest reports that
+  // restart as "failed to exit gracefully", although no handle is open.
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
