@@ -10,6 +10,8 @@ function isControl({ type, props }) {
 }
 
 function getRole({ type, props }) {
+  // accessibilityRole has its own name for the slider role.
+  if (props.accessibilityRole === 'adjustable') return 'slider';
   return props.role ?? props.accessibilityRole ?? (type === 'TextInput' ? 'textbox' : undefined);
 }
 
