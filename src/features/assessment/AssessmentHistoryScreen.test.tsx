@@ -2,7 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TOOL_ACTION_LABELS } from '@/content/tools';
 import { ASSESSMENT_PAGE_SIZE } from '@/state/assessments/assessmentQueries';
 import { buildAssessment } from '../../../dev/builders';
-import { createAssessmentScenario } from '../../../dev/scenarios/assessmentScenarios';
+import {
+  ASSESSMENT_SCENARIOS,
+  createAssessmentScenario,
+} from '../../../dev/scenarios/assessmentScenarios';
+import { seedExpiredTrial } from '../../../dev/scenarios/seed';
 import { openAssessmentHistory } from '../../../test/assessmentActions';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime, pressControl } from '../../../test/userActions';
@@ -80,6 +84,43 @@ describe('history', () => {
     await advanceTime(100);
 
     expect(databaseFile.readRowCount).toBe(2 * ASSESSMENT_PAGE_SIZE);
+  });
+});
+
+describe('without a subscription', () => {
+  async function openHistoryFromSettings() {
+    await renderApp({
+      async scenario(context) {
+        await ASSESSMENT_SCENARIOS['assessment-history'](context);
+        await seedExpiredTrial(context);
+      },
+    });
+    await pressControl('Settings', 'tab');
+    await pressControl('Your records');
+    await pressControl('Assessments');
+  }
+
+  test('the history lists the results', async () => {
+    await openHistoryFromSettings();
+
+    expect(screen.getByRole('button', { name: LATEST_RESULT })).toBeOnTheScreen();
+  });
+
+  test('a result shows its scores', async () => {
+    await openHistoryFromSettings();
+
+    await pressControl(LATEST_RESULT);
+
+    expect(screen.getByText('Moderate · 34')).toBeOnTheScreen();
+  });
+
+  test('"What might help" offers its tools', async () => {
+    await openHistoryFromSettings();
+    await pressControl(LATEST_RESULT);
+
+    await pressControl('What might help');
+
+    expect(screen.getByRole('button', { name: TOOL_ACTION_LABELS.report })).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { INSTRUMENT } from '@/content/instrument';
 import { createSkippedItemScenario } from '../../../dev/scenarios/assessmentScenarios';
 import { openAssessmentEntry } from '../../../test/assessmentActions';
@@ -151,6 +152,15 @@ describe('failed writes', () => {
     await pressControl('Never', 'radio');
 
     expect(screen.getAllByText(SAVE_ERROR)).toHaveLength(1);
+  });
+
+  test('a second failed write does not announce the error again', async () => {
+    await answerWhileFailing();
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await pressControl('Never', 'radio');
+
+    expect(announce).not.toHaveBeenCalled();
   });
 
   test('leaving retries the failed write', async () => {

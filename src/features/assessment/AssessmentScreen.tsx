@@ -1,8 +1,8 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useConfirmDialog } from '@/components/ConfirmDialog';
 import { SaveError } from '@/components/SaveError';
 import { StepScreen } from '@/components/StepScreen';
+import { useSaveBeforeExit } from '@/components/useSaveBeforeExit';
 import { describeUnansweredCount } from '@/content/assessmentStatus';
 import { INSTRUMENT } from '@/content/instrument';
 import { ASSESSMENT_ITEM_COUNT, UNANSWERED, type DraftAssessment } from '@/domain/assessment';
@@ -16,7 +16,7 @@ import { useAssessmentForm } from '@/state/assessments/useAssessmentForm';
 import { useAssessmentStatus } from '@/state/assessments/useAssessmentStatus';
 import { Button } from '@/ui/Button';
 import { RadioGroup } from '@/ui/Choice';
-import { Row, Spacer } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { useDoubleTapGuard } from '@/ui/useDoubleTapGuard';
@@ -32,9 +32,9 @@ export function AssessmentScreen(): ReactNode {
 
 function AssessmentForm({ storedDraft }: { storedDraft: DraftAssessment | null }): ReactNode {
   const navigation = useNavigation();
-  const showConfirmDialog = useConfirmDialog();
   const guardDoubleTap = useDoubleTapGuard();
   const form = useAssessmentForm(storedDraft);
+  useSaveBeforeExit(form.hasUnsavedChanges, form.saveChanges);
   const { answers } = form;
   const { itemIndex, setItemIndex, scheduleItemIndex } = useItemIndex(getResumeIndex(answers));
   const [wasFinishBlocked, setWasFinishBlocked] = useState(false);
@@ -45,19 +45,6 @@ function AssessmentForm({ storedDraft }: { storedDraft: DraftAssessment | null }
   const unansweredCount = ASSESSMENT_ITEM_COUNT - countAnswers(answers);
   const hasFinishButton = isLastItem || unansweredCount === 0;
   const isHighlighted = wasFinishBlocked && !isAnswered;
-
-  usePreventRemove(form.hasUnsavedAnswers, ({ data }) =>
-    form.retrySave({
-      onSuccess: () => navigation.dispatch(data.action),
-      onError: () =>
-        showConfirmDialog({
-          title: 'Leave without saving?',
-          message: "Your latest answers couldn't be saved. If you leave now, they will be lost.",
-          confirmLabel: 'Leave anyway',
-          onConfirm: async () => navigation.dispatch(data.action),
-        }),
-    }),
-  );
 
   /** After a blocked Finish, the sequence omits the answered cards except the last one. */
   function getNextIndex(): number {
@@ -71,16 +58,17 @@ function AssessmentForm({ storedDraft }: { storedDraft: DraftAssessment | null }
     if (!isLastItem && !isLastMissingAnswer) scheduleItemIndex(getNextIndex());
   }
 
-  function finishAssessment(): void {
+  async function finishAssessment(): Promise<void> {
     const unansweredIndex = findUnansweredIndex(answers);
-    if (unansweredIndex === null) {
-      form.submitAnswers((id) =>
-        navigation.dispatch(StackActions.replace('AssessmentResult', { id })),
-      );
-      return;
+    if (unansweredIndex !== null) {
+      setWasFinishBlocked(true);
+      return setItemIndex(unansweredIndex);
     }
-    setWasFinishBlocked(true);
-    setItemIndex(unansweredIndex);
+    const isSaved = await form.submitAnswers();
+    // The user can leave during the write.
+    if (isSaved && navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('AssessmentResult', { id: form.id }));
+    }
   }
 
   const footer = (form.hasWriteError || hasFinishButton) && (
@@ -109,7 +97,6 @@ function AssessmentForm({ storedDraft }: { storedDraft: DraftAssessment | null }
       {wasFinishBlocked && (
         <Notice kind="info" message={describeUnansweredCount(unansweredCount)} />
       )}
-      <Spacer />
       {!isLastItem && (
         <Row justify="space-between" canWrap>
           <Button

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { SUBSCALE_NAMES } from '@/content/assessmentLabels';
-
 import { SUBSCALES, type AssessmentResult } from '@/domain/assessment';
 import { useDateFormat } from '@/state/dateFormat';
 import { Card } from '@/ui/Card';

@@ -66,9 +66,9 @@ export function StatementCard({
 }
 
 const styles = StyleSheet.create({
-  // Takes nearly all free height up to its maximum, so the answers keep one position on every card.
-  stack: { flexGrow: 100, maxHeight: 320, marginTop: SPACING.lg, marginBottom: SPACING.xs },
-  compactStack: { flexGrow: 100 },
+  // Takes the free height, so the answers keep one position on every card.
+  stack: { flexGrow: 1, marginTop: SPACING.lg, marginBottom: SPACING.xs },
+  compactStack: { flexGrow: 1 },
   backgroundCard: {
     position: 'absolute',
     left: 0,

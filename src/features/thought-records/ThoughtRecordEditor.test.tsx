@@ -88,6 +88,14 @@ describe('steps', () => {
     expect(screen.getByText('Relief and grief often come together.')).toBeOnTheScreen();
   });
 
+  test('links the evidence step of a Patient record to Crisis', async () => {
+    await renderDraft({ guiltType: 'patient' });
+
+    await pressControl(/^Physical harm/);
+
+    expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
+  });
+
   test('links an End-Wish record to Crisis', async () => {
     await renderDraft({ guiltType: 'end_wish' });
 
@@ -254,11 +262,14 @@ describe('failed writes', () => {
   test('keeps the form open when the write on exit fails', async () => {
     await renderFailedExit();
 
+    await pressControl('Cancel');
+
     expect(screen.getByLabelText(EVIDENCE_LABEL)).toHaveDisplayValue('Unsaved');
   });
 
   test('shows one error after several failed writes', async () => {
     await renderFailedExit();
+    await pressControl('Cancel');
 
     await fillField(EVIDENCE_LABEL, 'Still unsaved');
     await advanceTime(AUTOSAVE_DELAY_MS);
@@ -268,6 +279,7 @@ describe('failed writes', () => {
 
   test('saves and exits when the next attempt succeeds', async () => {
     const { fakes, selectRows } = await renderFailedExit();
+    await pressControl('Cancel');
     fakes.databaseFile.setWritesFailing(false);
 
     await pressControl('Close');
@@ -281,8 +293,7 @@ describe('failed writes', () => {
   test('exits without saving after a confirmation', async () => {
     await renderFailedExit();
 
-    await pressControl('Leave without saving');
-    await pressControl('Leave');
+    await pressControl('Leave anyway');
 
     expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
   });
@@ -291,6 +302,14 @@ describe('failed writes', () => {
     await renderFailedExit(CRISIS_TEXT);
 
     expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
+  });
+
+  test('asks about the unsaved changes once Crisis closes', async () => {
+    await renderFailedExit(CRISIS_TEXT);
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   test('opens Crisis although the write on Complete failed', async () => {

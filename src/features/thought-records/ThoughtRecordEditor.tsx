@@ -2,10 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useConfirmDialog } from '@/components/ConfirmDialog';
 import { SaveError } from '@/components/SaveError';
 import { StepScreen } from '@/components/StepScreen';
 import { useCrisisScan } from '@/components/useCrisisScan';
+import { useSaveBeforeExit } from '@/components/useSaveBeforeExit';
 import { REVERTED_TO_DRAFT_MESSAGE } from '@/content/thoughtRecordText';
 import { findMissingField, type RequiredField, type ThoughtRecord } from '@/domain/thoughtRecord';
 import { listTexts } from '@/domain/thoughtRecordInput';
@@ -24,7 +24,6 @@ import { AnswerStepContent } from './steps/AnswerStepContent';
 import { GuiltTypeStep } from './steps/GuiltTypeStep';
 import { SupportLink } from './SupportLink';
 import { useDeleteDialog } from './useDeleteDialog';
-import { useSaveBeforeExit } from './useSaveBeforeExit';
 
 interface ThoughtRecordEditorProps {
   /** Null starts a new record. */
@@ -34,10 +33,11 @@ interface ThoughtRecordEditorProps {
 
 export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditorProps): ReactNode {
   const navigation = useNavigation();
-  const showConfirmDialog = useConfirmDialog();
   const guardDoubleTap = useDoubleTapGuard();
   const form = useThoughtRecordForm(record);
-  const showDeleteDialog = useDeleteDialog('draft', form.deleteRecord);
+  const showDeleteDialog = useDeleteDialog('draft', () =>
+    form.deleteRecord().then(navigation.goBack),
+  );
   const [step, setStep] = useState(initialStep);
   const [reportedField, setReportedField] = useState<RequiredField | null>(null);
   const isCompleting = useRef(false);
@@ -50,7 +50,7 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
   const nextStep = THOUGHT_RECORD_STEPS[stepIndex + 1];
 
   const scanTexts = useCrisisScan(() => (wasComplete && !form.isEdited ? [] : listTexts(input)));
-  const exitWithoutSaving = useSaveBeforeExit(form.hasUnsavedChanges, form.saveChanges);
+  useSaveBeforeExit(form.hasUnsavedChanges, form.saveChanges);
 
   function showStep(targetStep: ThoughtRecordStep): void {
     Keyboard.dismiss();
@@ -80,17 +80,8 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
     else scanTexts();
   }
 
-  function confirmExit(exitEditor: () => void): void {
-    showConfirmDialog({
-      title: 'Leave without saving?',
-      message:
-        'Your latest changes could not be saved and may be lost. Freeing some space on this phone can help.',
-      confirmLabel: 'Leave',
-      onConfirm: async () => exitEditor(),
-    });
-  }
-
-  const hasSupportLink = guiltType === 'end_wish' || step === 'situation';
+  // The situation and evidence steps ask what the user did, which may be physical harm.
+  const hasSupportLink = guiltType === 'end_wish' || step === 'situation' || step === 'evidence';
   const savedLabel = wasComplete && !missingField ? 'Saved' : 'Draft saved';
   // Once Complete has led back to a step, the user need not page forward again.
   const canCompleteEarly = nextStep && (wasComplete || reportedField !== null) && !missingField;
@@ -103,20 +94,12 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
         isDisabled={guiltType === null}
         onPress={() => guardDoubleTap(() => (nextStep ? showStep(nextStep) : completeRecord()))}
       />
-      {exitWithoutSaving ? (
+      {canCompleteEarly && (
         <Button
-          variant="dangerText"
-          label="Leave without saving"
-          onPress={() => confirmExit(exitWithoutSaving)}
+          variant="text"
+          label={wasComplete ? 'Done' : 'Complete'}
+          onPress={() => guardDoubleTap(completeRecord)}
         />
-      ) : (
-        canCompleteEarly && (
-          <Button
-            variant="text"
-            label={wasComplete ? 'Done' : 'Complete'}
-            onPress={() => guardDoubleTap(completeRecord)}
-          />
-        )
       )}
     </>
   );

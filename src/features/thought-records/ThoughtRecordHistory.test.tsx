@@ -121,6 +121,27 @@ describe('completed record', () => {
     expect(screen.getByText('An edited situation')).toBeOnTheScreen();
   });
 
+  test('opens the editor at the balanced thought from its card', async () => {
+    await renderRecord({ balancedThought: 'Fair.' });
+
+    await pressControl(/^Your fairer thought/);
+
+    expect(screen.getByLabelText('A fairer thought')).toHaveDisplayValue('Fair.');
+  });
+
+  test('returns to the list when the editor above it deletes the record', async () => {
+    await renderRecord();
+    await pressControl(/^What happened/);
+    await fillField('What happened', '');
+    await pressControl('Close');
+    await pressControl('Continue draft');
+
+    await pressControl('Delete draft');
+    await pressControl('Delete');
+
+    expect(screen.getByText('No records yet')).toBeOnTheScreen();
+  });
+
   test('says that it is a draft again after an edit blanks a required field', async () => {
     await renderRecord();
     await pressControl(/^What happened/);

@@ -5,8 +5,10 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { getGuiltTypeSummary, GUILT_TYPE_NAMES } from '@/content/guiltTypes';
 import { GUILT_TYPES, type GuiltType } from '@/domain/thoughtRecord';
 import { useProfile } from '@/state/profile';
-import { useThoughtRecordCounts } from '@/state/thoughtRecords/thoughtRecordQueries';
-import { useThoughtRecordList } from '@/state/thoughtRecords/thoughtRecordQueries';
+import {
+  useThoughtRecordCounts,
+  useThoughtRecordList,
+} from '@/state/thoughtRecords/thoughtRecordQueries';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';

@@ -1,10 +1,9 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Sprout from 'lucide-react-native/icons/sprout';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { FocusedHeading } from '@/components/FocusedHeading';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { getGuiltPrompts } from '@/content/guiltPrompts';
-import { GUILT_TYPE_NAMES } from '@/content/guiltTypes';
 import { describeBeliefChange, REVERTED_TO_DRAFT_MESSAGE } from '@/content/thoughtRecordText';
 import { isBlank } from '@/domain/text';
 import { findMissingField, type ThoughtRecord } from '@/domain/thoughtRecord';
@@ -13,27 +12,32 @@ import { useProfile } from '@/state/profile';
 import { deleteThoughtRecord } from '@/state/thoughtRecords/thoughtRecordActions';
 import { useThoughtRecord } from '@/state/thoughtRecords/thoughtRecordQueries';
 import { useAction } from '@/state/useAction';
-import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
-import { Card, RowGroup } from '@/ui/Card';
-import { Column, Row } from '@/ui/layout';
+import { RowGroup } from '@/ui/Card';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { Caption, Text } from '@/ui/Text';
+import { Caption } from '@/ui/Text';
 import { AnswerRows } from './AnswerRows';
-import { useDeleteDialog } from './useDeleteDialog';
-import { GUILT_TYPE_ICONS } from './guiltTypeIcons';
+import { BalancedThoughtCard } from './BalancedThoughtCard';
+import { GuiltTypeBadge } from './GuiltTypeBadge';
 import { RatingChanges } from './RatingChanges';
 import { SupportLink } from './SupportLink';
+import { useDeleteDialog } from './useDeleteDialog';
 import { useRecordDate } from './useRecordDate';
 
-/** A longer balanced thought is set in the body font. */
-const MAX_HEADING_LENGTH = 240;
-
 export function ThoughtRecordScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const record = useThoughtRecord(route.params.id);
+
+  // The record can be deleted on this screen or in the editor above it.
+  useEffect(() => {
+    if (isFocused && record === null) navigation.goBack();
+  }, [isFocused, navigation, record]);
+
   return record ? <ThoughtRecordPage record={record} /> : <Screen header={<ScreenHeader />} />;
 }
 
@@ -63,13 +67,7 @@ function ThoughtRecordPage({ record }: { record: ThoughtRecord }): ReactNode {
       contentKey={record.status}
       footer={isDraft && <Button label="Continue draft" onPress={continueDraft} />}
     >
-      <Row>
-        <Badge
-          label={GUILT_TYPE_NAMES[guiltType]}
-          icon={GUILT_TYPE_ICONS[guiltType]}
-          tone="guilt"
-        />
-      </Row>
+      <GuiltTypeBadge guiltType={guiltType} />
       {isDraft ? (
         <Notice kind="info" message={REVERTED_TO_DRAFT_MESSAGE} />
       ) : (
@@ -79,14 +77,7 @@ function ThoughtRecordPage({ record }: { record: ThoughtRecord }): ReactNode {
         </Column>
       )}
       {!isBlank(balancedThought) && (
-        <Card tone="primary" gap="xs" padding="screen">
-          <Text variant="label" color="primary">
-            Your fairer thought
-          </Text>
-          <Text variant={balancedThought.length > MAX_HEADING_LENGTH ? 'body' : 'heading'}>
-            {`“${balancedThought.trim()}”`}
-          </Text>
-        </Card>
+        <BalancedThoughtCard text={balancedThought} onEdit={() => editStep('balancedThought')} />
       )}
       <RatingChanges record={record} />
       <RowGroup>

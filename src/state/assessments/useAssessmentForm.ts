@@ -3,46 +3,61 @@ import { INSTRUMENT } from '@/content/instrument';
 import type { DraftAssessment } from '@/domain/assessment';
 import { createAssessmentDraft } from '@/domain/assessmentDraft';
 import { toTimestamp } from '@/domain/timestamp';
-import { useServices } from '../ServicesContext';
-import { useAction } from '../useAction';
+import { useAppContext } from '../AppContext';
 import { completeAssessment, saveAssessmentDraft } from './assessmentActions';
 
 interface AssessmentForm {
+  id: string;
   answers: number[];
+  hasUnsavedChanges: boolean;
+  /** Stays true until a write succeeds, so that the error is announced once. */
   hasWriteError: boolean;
-  /** True when the last write of the draft failed, so `answers` exists only in memory. */
-  hasUnsavedAnswers: boolean;
   setAnswer(itemIndex: number, answer: number): void;
-  retrySave(callbacks: { onSuccess(): void; onError(): void }): void;
-  submitAnswers(onSuccess: (id: string) => void): void;
+  /** Resolves to false when the write fails. */
+  saveChanges(): Promise<boolean>;
+  /** Resolves to false when the write fails. */
+  submitAnswers(): Promise<boolean>;
 }
 
 /** The assessment form, which persists each answer. `storedDraft` is read once, on mount. */
 export function useAssessmentForm(storedDraft: DraftAssessment | null): AssessmentForm {
-  const { clock, generateId } = useServices();
+  const context = useAppContext();
+  const { clock, generateId } = context.services;
   const [draft, setDraft] = useState(
     () =>
       storedDraft ??
       createAssessmentDraft(generateId(), INSTRUMENT.instrumentId, toTimestamp(clock.getNow())),
   );
-  const save = useAction(saveAssessmentDraft);
-  const complete = useAction(completeAssessment);
-  const isSubmitted = complete.isPending || complete.isSuccess;
-  const hasUnsavedAnswers = save.isError && !isSubmitted;
+  const [savedDraft, setSavedDraft] = useState(draft);
+  const [hasWriteError, setHasWriteError] = useState(false);
+
+  async function writeDraft(
+    action: typeof saveAssessmentDraft,
+    nextDraft: DraftAssessment,
+  ): Promise<boolean> {
+    try {
+      await action(context, nextDraft);
+    } catch {
+      setHasWriteError(true);
+      return false;
+    }
+    setSavedDraft(nextDraft);
+    setHasWriteError(false);
+    return true;
+  }
 
   return {
+    id: draft.id,
     answers: draft.answers,
-    hasWriteError: hasUnsavedAnswers || complete.isError,
-    hasUnsavedAnswers,
+    hasUnsavedChanges: draft !== savedDraft,
+    hasWriteError,
     setAnswer(itemIndex, answer) {
-      if (isSubmitted) return;
       const answers = draft.answers.map((value, index) => (index === itemIndex ? answer : value));
-      setDraft({ ...draft, answers });
-      save.mutate({ ...draft, answers });
+      const nextDraft = { ...draft, answers };
+      setDraft(nextDraft);
+      void writeDraft(saveAssessmentDraft, nextDraft);
     },
-    retrySave: (callbacks) => save.mutate(draft, callbacks),
-    submitAnswers(onSuccess) {
-      if (!isSubmitted) complete.mutate(draft, { onSuccess: () => onSuccess(draft.id) });
-    },
+    saveChanges: () => writeDraft(saveAssessmentDraft, draft),
+    submitAnswers: () => writeDraft(completeAssessment, draft),
   };
 }

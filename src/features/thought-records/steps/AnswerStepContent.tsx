@@ -1,16 +1,13 @@
 import type { ComponentType, ReactNode } from 'react';
 import { getGuiltExample } from '@/content/guiltExamples';
 import { getGuiltPrompts } from '@/content/guiltPrompts';
-import { GUILT_TYPE_NAMES } from '@/content/guiltTypes';
 import { MISSING_FIELD_MESSAGES } from '@/content/thoughtRecordText';
 import { isBlank } from '@/domain/text';
 import { REQUIRED_FIELD_STEPS, THOUGHT_RECORD_STEPS } from '@/domain/thoughtRecordSteps';
 import { useProfile } from '@/state/profile';
-import { Badge } from '@/ui/Badge';
-import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { useTheme } from '@/ui/theme';
-import { GUILT_TYPE_ICONS } from '../guiltTypeIcons';
+import { GuiltTypeBadge } from '../GuiltTypeBadge';
 import { EmotionsStep } from './EmotionsStep';
 import { ExampleDisclosure, type AnswerStep } from './ExampleDisclosure';
 import { OutcomeStep } from './OutcomeStep';
@@ -58,13 +55,7 @@ export function AnswerStepContent({
       {isAfterThoughtStep && !isBlank(automaticThought) ? (
         <ThoughtCard text={automaticThought} belief={beliefBefore} />
       ) : (
-        <Row>
-          <Badge
-            label={GUILT_TYPE_NAMES[guiltType]}
-            icon={GUILT_TYPE_ICONS[guiltType]}
-            tone="guilt"
-          />
-        </Row>
+        <GuiltTypeBadge guiltType={guiltType} />
       )}
       <StepComponent
         {...stepProps}
