@@ -7,7 +7,7 @@ interface ConcernAdvice {
   toolDescription: string;
 }
 
-export const CONCERN_ADVICE: Record<AssessmentConcern, ConcernAdvice> = {
+const CONCERN_ADVICE: Record<AssessmentConcern, ConcernAdvice> = {
   sustainedStrain: {
     title: 'Tell your own doctor',
     body: 'You could start with: "Caring for someone has been affecting my own health." Ask about counseling, and about respite care, where someone else takes over for a while.',
@@ -15,11 +15,11 @@ export const CONCERN_ADVICE: Record<AssessmentConcern, ConcernAdvice> = {
   },
   burnout: {
     title: 'Hand over one thing',
-    body: 'Trying harder does not ease burnout. Carrying less can. People find it easier to say yes to one clear job, like a meal or an hour of cover.',
+    body: 'Trying harder does not ease burnout. Carrying less can. People find it easier to say yes to one clear job, like a meal or a short visit.',
     toolDescription: 'The message is already written',
   },
   traumaticStress: {
-    title: 'Let your body stand down',
+    title: 'Help your body settle',
     body: 'After so much listening for trouble, your body can stay braced even when all is quiet. A longer breath out is one way to tell it that this minute is safe.',
     toolDescription: 'Right where you are',
   },
@@ -34,3 +34,22 @@ export const CONCERN_ADVICE: Record<AssessmentConcern, ConcernAdvice> = {
     toolDescription: "Even if you can't get away",
   },
 };
+
+/** Replaces the advice that assumes the user is still caring for someone. */
+const AFTER_CARING_BODIES: Partial<Record<AssessmentConcern, string>> = {
+  sustainedStrain:
+    'You could start with: "I was caring for someone, and it has affected my own health." Ask about counseling, or a group for former caregivers.',
+  burnout:
+    'Tiredness can last long after the caring ends. People find it easier to say yes to one clear job, like a meal or an errand.',
+  lowSatisfaction:
+    'Much of what you did went unseen, even by you. You did not have to enjoy caring for it to count.',
+};
+
+export function getConcernAdvice(
+  concern: AssessmentConcern,
+  hasCaringEnded: boolean,
+): ConcernAdvice {
+  const advice = CONCERN_ADVICE[concern];
+  const afterCaringBody = hasCaringEnded && AFTER_CARING_BODIES[concern];
+  return afterCaringBody ? { ...advice, body: afterCaringBody } : advice;
+}

@@ -42,17 +42,18 @@ export function getAssessmentHeadline(scores: AssessmentScores): string {
 export const PATTERN_SUMMARIES: Record<FatiguePattern, string> = {
   low: 'Your answers show few signs of compassion fatigue. You still get to have hard days.',
   moderate: 'Your answers show some signs of compassion fatigue, the wear that comes from caring.',
-  burnout: 'This is often called burnout. It comes from too much to do, not too little love.',
+  burnout:
+    'Your answers show signs of burnout. That comes from too much to do, not too little love.',
   traumaticStress:
-    "This is often called secondary traumatic stress: the mark left by being close to someone's suffering.",
+    "Your answers show signs of secondary traumatic stress, the mark left by being close to someone's suffering.",
   combined:
-    'Together, these are often called compassion fatigue. It happens to people who care, and it is not a failing.',
+    'Your answers show signs of both burnout and stress, which together are called compassion fatigue. It is not a failing.',
 };
 
 export const SCORE_EXPLANATIONS: Record<Subscale, Record<ScoreLevel, string>> = {
   cs: {
     low: 'Caring gives you very little back right now. That says how hard it is, not how much you care.',
-    lowerModerate: 'There are good moments, but they are thin, and the work can bury them.',
+    lowerModerate: 'There are good moments, but they are few, and the work can bury them.',
     upperModerate: 'Caring often feels worthwhile, though some days it is only work.',
     high: 'Caring still gives you something back. You can feel that and be tired, too.',
   },
@@ -61,16 +62,16 @@ export const SCORE_EXPLANATIONS: Record<Subscale, Record<ScoreLevel, string>> = 
     lowerModerate:
       'The work is wearing on you. You do not have to wait until it gets worse to ask for help.',
     upperModerate:
-      'You are often drained, and rest is not catching up. This is worth telling your own doctor about.',
-    high: 'You are exhausted and may feel trapped. This is too much for one person. Please talk to your own doctor soon.',
+      'You are often drained, and rest may not be enough. This is worth telling your own doctor about.',
+    high: 'You may feel exhausted and trapped. This is too much for one person. Please talk to your own doctor soon.',
   },
   sts: {
-    low: 'Their hardest moments rarely follow you.',
+    low: 'Their hardest moments rarely stay with you.',
     lowerModerate:
-      'Some of what you have seen stays with you, and it can be hard to switch off. That deserves care, too.',
+      'Some of what you have seen stays with you, and it can be hard to relax. That deserves care, too.',
     upperModerate:
       'You are often on alert, even when things are quiet. This is worth telling your own doctor about.',
-    high: 'Fear and painful memories are with you much of the time. There is help for this. Please talk to your own doctor soon.',
+    high: 'Fear or painful memories may be with you much of the time. There is help for this. Please talk to your own doctor soon.',
   },
 };
 

@@ -35,7 +35,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
       emotions: 'Guilty 80%, sad 70%.',
       evidenceFor: 'He looked wistful when I put my coat on.',
       evidenceAgainst:
-        'Staying in would not give him his legs back. He had what he needed. I came home with something to tell him.',
+        'Staying in would not make him well. He had what he needed. I came home with something to tell him.',
       balancedThought:
         "I'm sad that he can't come, and I still need air. Giving up my life would not give him back his.",
       outcome:
@@ -68,7 +68,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
     afterCaring: {
       situation:
         "I slept until nine, had a slow breakfast and realized I hadn't thought of them all morning.",
-      thought: "If I can enjoy myself already, I can't have cared that much.",
+      thought: 'If I can enjoy myself already, I must not have cared that much.',
       emotions: 'Guilty 75%, sad 60%, relieved 40%.',
       evidenceFor: 'I did enjoy the morning.',
       evidenceAgainst:
@@ -99,7 +99,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
       evidenceAgainst:
         'Most mornings I wait. I was afraid of losing the appointment. I held her hand in the waiting room.',
       balancedThought:
-        'I was rushed and I was sharp. I can say sorry. One morning is not our whole life together.',
+        'I was rushed and I was sharp. I can apologize. One morning is not our whole life together.',
       outcome:
         "I believed it 85%, and now 40%. The shame went from 85% to 50%. I'll tell her tonight.",
     },
@@ -112,7 +112,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
       evidenceAgainst:
         "I stayed calm for most of that hour. I hadn't eaten since noon. I went back and stayed until she slept.",
       balancedThought:
-        'I ran out, and then I came back. She needs a parent who makes it right, not one who never slips.',
+        'I ran out of patience, and then I went back to her. She needs a parent who makes it right, and I need help with bedtimes.',
       outcome:
         "I believed it 90%, and now 50%. The shame went from 90% to 60%. I'll eat before bedtime tomorrow.",
     },
@@ -132,7 +132,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
       situation: 'I found their mug and remembered the night I shouted over a spilled drink.',
       thought: 'That night is who I really was to them.',
       emotions: 'Regretful 90%, sad 80%.',
-      evidenceFor: 'I did shout, and I never said sorry.',
+      evidenceFor: 'I did shout, and I never apologized.',
       evidenceAgainst:
         "There were a thousand other nights. I don't replay them because nothing went wrong. I had barely slept that week.",
       balancedThought:
@@ -236,7 +236,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
     },
     child: {
       situation:
-        'I filled in the forms for a residential program for my son, then hid them in a drawer.',
+        'I filled out the forms for a residential program for my son, then hid them in a drawer.',
       thought: "Real parents don't hand their child to strangers.",
       emotions: 'Guilty 90%, afraid 85%.',
       evidenceFor: 'Change is hard for him, and no one knows him as I do.',
@@ -249,7 +249,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
     },
     other: {
       situation: 'I called an agency about daily care. They had told me they only want me.',
-      thought: "I'm passing them off because I can't be bothered.",
+      thought: "I'm handing them off because I'm selfish.",
       emotions: 'Guilty 85%, anxious 65%, relieved 30%.',
       evidenceFor: "They don't want it, and part of me would be relieved.",
       evidenceAgainst:
@@ -300,7 +300,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
     },
     child: {
       situation:
-        "Filling in next year's care plan, I thought, I can't do forty more years. I wished the caring were over.",
+        "Filling out next year's care plan, I thought, I can't do forty more years. I wished the caring were over.",
       thought: "A parent who thinks that doesn't deserve their child.",
       emotions: 'Ashamed 95%, afraid 80%, trapped 75%.',
       evidenceFor: 'I thought it, and in that moment I meant it.',
@@ -326,7 +326,7 @@ const EXAMPLES: Record<GuiltType, Record<RecipientType | 'afterCaring', GuiltExa
     },
     afterCaring: {
       situation: 'Someone said I must be heartbroken. I nodded, but what I mostly felt was relief.',
-      thought: "I wished for it to be over, and now I'm glad. I can't have loved them.",
+      thought: "I wished for it to be over, and now I'm glad. I must not have loved them.",
       emotions: 'Ashamed 85%, relieved 70%, numb 50%.',
       evidenceFor: 'I did wish it, and I do feel lighter.',
       evidenceAgainst:

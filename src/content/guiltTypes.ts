@@ -45,7 +45,7 @@ const AFTER_CARING_SUMMARIES: Record<GuiltType, GuiltTypeSummary> = {
     note: 'Grief remembers the hard days first.',
   },
   resentment: {
-    description: 'I resent what those years cost',
+    description: 'I resent what the caring cost me',
     note: 'You can miss them and not miss the work.',
   },
   facility: {
@@ -53,7 +53,7 @@ const AFTER_CARING_SUMMARIES: Record<GuiltType, GuiltTypeSummary> = {
     note: 'You chose with what you knew then.',
   },
   end_wish: {
-    description: 'I wished it over, or I feel relief',
+    description: 'I wished it would end, or I feel relief',
     note: 'Relief and grief often come together.',
   },
 };

@@ -8,11 +8,13 @@ export const MISSING_FIELD_MESSAGES: Record<RequiredField, string> = {
 };
 
 export const REVERTED_TO_DRAFT_MESSAGE =
-  'A part that this record needs is blank, so it is a draft again. Nothing else has changed.';
+  'One answer is now blank, so this record is a draft again. Everything else is kept.';
 
 export function formatThoughtLabel(beliefBefore: number | null): string {
   return beliefBefore === null ? 'The thought' : `The thought · believed ${beliefBefore}%`;
 }
+
+const REREAD_REMINDER = 'If it comes back, your answer is here.';
 
 /** A smaller decrease of the belief rating is described as a small one. */
 const MIN_CLEAR_DECREASE = 20;
@@ -28,12 +30,15 @@ export function describeBeliefChange({
   if (beliefBefore === null || beliefAfter === null) {
     return {
       headline: 'You looked at a hard thought.',
-      detail: 'If it comes back, your answer is here.',
+      detail: REREAD_REMINDER,
     };
+  }
+  if (beliefAfter === 0) {
+    return { headline: "You don't believe that thought now.", detail: REREAD_REMINDER };
   }
   if (beliefAfter > beliefBefore) {
     return {
-      headline: 'It feels closer right now.',
+      headline: 'The thought feels stronger right now.',
       detail:
         "Looking straight at a thought can stir it up. You didn't do it wrong. It may help to tell someone you trust.",
     };
@@ -53,6 +58,6 @@ export function describeBeliefChange({
   }
   return {
     headline: 'The thought lost some of its grip.',
-    detail: 'If it comes back, your answer is here.',
+    detail: REREAD_REMINDER,
   };
 }

@@ -19,6 +19,17 @@ export const REQUIRED_FIELD_STEPS: Record<RequiredField, ThoughtRecordStep> = {
   balancedThought: 'balancedThought',
 };
 
+/** True when `step` has a text field above a second input, and only the text field is answered. */
+export function isStepPartlyAnswered(
+  step: ThoughtRecordStep,
+  answers: ThoughtRecordAnswers,
+): boolean {
+  if (step === 'thought')
+    return !isBlank(answers.automaticThought) && answers.beliefBefore === null;
+  if (step === 'evidence') return !isBlank(answers.evidenceFor) && isBlank(answers.evidenceAgainst);
+  return false;
+}
+
 /** The last step that has an answer, where a reopened draft continues. */
 export function findResumeStep(answers: ThoughtRecordAnswers): ThoughtRecordStep {
   if (answers.beliefAfter !== null || answers.outcomeIntensity !== null) return 'outcome';

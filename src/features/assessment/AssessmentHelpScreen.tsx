@@ -5,11 +5,12 @@ import { CrisisLink } from '@/components/CrisisButton';
 import { FocusedHeading } from '@/components/FocusedHeading';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ToolRow } from '@/components/ToolRow';
-import { CONCERN_ADVICE } from '@/content/assessmentHelp';
+import { getConcernAdvice } from '@/content/assessmentHelp';
 import { TOOL_ACTION_LABELS } from '@/content/tools';
 import { listAssessmentConcerns, type AssessmentConcern } from '@/domain/assessmentFindings';
 import { chooseTool } from '@/domain/tool';
 import { useAssessmentResult } from '@/state/assessments/assessmentQueries';
+import { useProfile } from '@/state/profile';
 import { useHasAccess } from '@/state/subscription/entitlement';
 import { RowGroup } from '@/ui/Card';
 import { Column } from '@/ui/layout';
@@ -34,7 +35,7 @@ export function AssessmentHelpScreen({ route }: StaticScreenProps<{ id: string }
         <Text color="textSecondary">
           {concerns.length > 1
             ? 'These fit your answers. One is plenty.'
-            : 'Nothing in your answers stands out. This can help keep it that way.'}
+            : 'Nothing in your answers stands out. Rest still matters.'}
         </Text>
       </Column>
       {concerns.map((concern) => (
@@ -45,8 +46,9 @@ export function AssessmentHelpScreen({ route }: StaticScreenProps<{ id: string }
 }
 
 function AdviceCard({ concern }: { concern: AssessmentConcern }): ReactNode {
+  const { hasCaringEnded } = useProfile();
   const hasAccess = useHasAccess();
-  const { title, body, toolDescription } = CONCERN_ADVICE[concern];
+  const { title, body, toolDescription } = getConcernAdvice(concern, hasCaringEnded);
   const tool = chooseTool(concern, hasAccess);
 
   return (

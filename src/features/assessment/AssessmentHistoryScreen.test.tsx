@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TOOL_ACTION_LABELS } from '@/content/tools';
 import { ASSESSMENT_PAGE_SIZE } from '@/state/assessments/assessmentQueries';
+import { buildScoredAssessment } from '../../../dev/assessmentBuilders';
 import { buildAssessment } from '../../../dev/builders';
 import {
   ASSESSMENT_SCENARIOS,
@@ -74,7 +75,9 @@ describe('history', () => {
   test('scrolling to the end reads the next page', async () => {
     const databaseFile = await openLongHistory();
 
-    await fireEvent.scroll(screen.getByText('Over time'), {
+    const scrollView = screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1);
+
+    await fireEvent.scroll(scrollView, {
       nativeEvent: {
         contentOffset: { x: 0, y: 3200 },
         contentSize: { width: 390, height: 4000 },
@@ -153,6 +156,20 @@ describe('result', () => {
     expect(
       screen.queryByRole('button', { name: TOOL_ACTION_LABELS.breathing }),
     ).not.toBeOnTheScreen();
+  });
+
+  test('"What might help" does not suggest respite care after caring has ended', async () => {
+    await openHistory(
+      createAssessmentScenario(
+        (getPastDate) => [buildScoredAssessment(getPastDate(16), { cs: 30, bo: 45, sts: 45 })],
+        { hasCaringEnded: true },
+      ),
+    );
+    await pressControl(LATEST_RESULT);
+
+    await pressControl('What might help');
+
+    expect(screen.getByText(/Ask about counseling/)).not.toHaveTextContent(/respite/);
   });
 
   test('a row of "What might help" opens its tool', async () => {

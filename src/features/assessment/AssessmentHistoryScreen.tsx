@@ -27,18 +27,14 @@ export function AssessmentHistoryScreen(): ReactNode {
   }
 
   if (results.length === 0) {
+    const label = status.resumableDraft ? 'Continue the assessment' : 'Take the assessment';
     return (
-      <Screen header={header}>
+      <Screen header={header} footer={<Button label={label} onPress={openIntro} />}>
         <EmptyState
           scene="support"
           title="No results yet"
           description="Each assessment you finish is kept here, so you can see what changes."
-        >
-          <Button
-            label={status.resumableDraft ? 'Continue the assessment' : 'Take the assessment'}
-            onPress={openIntro}
-          />
-        </EmptyState>
+        />
       </Screen>
     );
   }

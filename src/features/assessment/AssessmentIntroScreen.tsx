@@ -10,9 +10,13 @@ import { ASSESSMENT_LENGTH, describeDraftProgress } from '@/content/assessmentSt
 import { formatCount } from '@/content/formatCount';
 import { INSTRUMENT } from '@/content/instrument';
 import type { DraftAssessment } from '@/domain/assessment';
-import { countAnswers } from '@/domain/assessmentDraft';
+import { countAnswers, type DraftState } from '@/domain/assessmentDraft';
 import { deleteAssessment } from '@/state/assessments/assessmentActions';
-import { useAssessmentStatus } from '@/state/assessments/useAssessmentStatus';
+import {
+  useAssessmentStatus,
+  type AssessmentStatus,
+} from '@/state/assessments/useAssessmentStatus';
+import { useProfile } from '@/state/profile';
 import { useAction } from '@/state/useAction';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Card';
@@ -23,19 +27,32 @@ import { Screen } from '@/ui/Screen';
 import { Caption, Text } from '@/ui/Text';
 import { SceneBanner } from './SceneBanner';
 
-const RECENT_DRAFT_NOTE = 'Pick up where you left off.';
-const STALE_DRAFT_NOTE = 'You began a week or more ago, so you may want to start again.';
+const DRAFT_NOTES: Record<DraftState, string> = {
+  recent: 'Pick up where you left off.',
+  stale: 'You began a week or more ago, so you may want to start again.',
+  incompatible:
+    'The wording has changed since you paused, so this starts from the first statement.',
+};
+const AFTER_CARING_NOTE =
+  'These statements were written for people who are still caring, so some may be hard to read or may not fit.';
+
+function describeDraft({ resumableDraft, draftState }: AssessmentStatus): string | null {
+  const note = draftState && DRAFT_NOTES[draftState];
+  return resumableDraft ? `${describeDraftProgress(resumableDraft)}. ${note}` : note;
+}
 
 export function AssessmentIntroScreen(): ReactNode {
   const navigation = useNavigation();
   const showConfirmDialog = useConfirmDialog();
   const deletion = useAction(deleteAssessment);
   const status = useAssessmentStatus();
+  const { hasCaringEnded } = useProfile();
   const header = <ScreenHeader />;
 
   if (!status) return <Screen header={header} />;
 
-  const { resumableDraft, draftState } = status;
+  const { resumableDraft } = status;
+  const notice = describeDraft(status) ?? (hasCaringEnded ? AFTER_CARING_NOTE : null);
 
   function openCards(): void {
     navigation.dispatch(StackActions.replace('Assessment'));
@@ -61,19 +78,7 @@ export function AssessmentIntroScreen(): ReactNode {
 
   return (
     <Screen header={header} footer={footer}>
-      {resumableDraft && (
-        <Notice
-          kind="info"
-          message={`${describeDraftProgress(resumableDraft)}. ${draftState === 'stale' ? STALE_DRAFT_NOTE : RECENT_DRAFT_NOTE}`}
-        />
-      )}
-      {draftState === 'incompatible' && (
-        <Notice
-          kind="info"
-          message="The wording has changed since you paused, so this starts from the first statement."
-        />
-      )}
-      <SceneBanner treeCount={3} />
+      {notice ? <Notice kind="info" message={notice} /> : <SceneBanner treeCount={3} />}
       <Column gap="xs">
         <FocusedHeading>Name what you carry</FocusedHeading>
         <Text color="textSecondary">
@@ -91,7 +96,7 @@ export function AssessmentIntroScreen(): ReactNode {
           icon={CalendarDays}
           tone="support"
           title="Think of the last 30 days"
-          description="Say how often each one was true."
+          description="Say how often each was true for you."
         />
         <ListRow
           icon={Compass}

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { INSTRUMENT } from '@/content/instrument';
-import { createSkippedItemScenario } from '../../../dev/scenarios/assessmentScenarios';
+import {
+  createAssessmentScenario,
+  createSkippedItemScenario,
+} from '../../../dev/scenarios/assessmentScenarios';
 import { openAssessmentEntry } from '../../../test/assessmentActions';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime, pressControl } from '../../../test/userActions';
@@ -22,6 +25,12 @@ function expectCard(itemNumber) {
   const name = INSTRUMENT.statements[itemNumber - 1];
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 }
+
+test('the introduction says whom the statements address after caring has ended', async () => {
+  await openAssessment(createAssessmentScenario(() => [], { hasCaringEnded: true }));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/people who are still caring/);
+});
 
 describe('cards', () => {
   test('a double tap answers one card', async () => {

@@ -5,6 +5,7 @@ import { useDateFormat } from '@/state/dateFormat';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { Caption, Heading, Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
 import { ScoreSparkline } from './ScoreSparkline';
 
 const MAX_POINT_COUNT = 12;
@@ -12,6 +13,7 @@ const MAX_POINT_COUNT = 12;
 /** Plots the newest `results` that share the first one's instrument, if there are at least two. */
 export function HistoryChart({ results }: { results: AssessmentResult[] }): ReactNode {
   const { formatDate } = useDateFormat();
+  const { isLargeText, isSmallScreen } = useTheme();
   const latest = results[0]?.assessment;
   const series = results
     .map(({ assessment }) => assessment)
@@ -21,6 +23,8 @@ export function HistoryChart({ results }: { results: AssessmentResult[] }): Reac
   const [earliest] = series;
 
   if (!latest || !earliest || earliest === latest) return null;
+
+  const TitleLayout = isLargeText || isSmallScreen ? Column : Row;
 
   return (
     <Card>
@@ -39,10 +43,10 @@ export function HistoryChart({ results }: { results: AssessmentResult[] }): Reac
             aria-label={`${SUBSCALE_NAMES[subscale]}, oldest first: ${scores.join(', ')}`}
             gap="none"
           >
-            <Row gap="xs" justify="space-between" canWrap>
+            <TitleLayout gap="xxs" justify="space-between">
               <Text variant="captionStrong">{SUBSCALE_NAMES[subscale]}</Text>
-              <Caption>{`${earliest[scoreKey]} to ${latest[scoreKey]}`}</Caption>
-            </Row>
+              <Caption>{`From ${earliest[scoreKey]} to ${latest[scoreKey]}`}</Caption>
+            </TitleLayout>
             <ScoreSparkline subscale={subscale} scores={scores} />
           </Column>
         );

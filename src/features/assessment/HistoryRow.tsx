@@ -22,7 +22,7 @@ export function HistoryRow({
   result: AssessmentResult;
 }): ReactNode {
   const navigation = useNavigation();
-  const { isLargeText, isSmallScreen } = useTheme();
+  const { isLargeText } = useTheme();
   const { formatDate } = useDateFormat();
   const dateText = formatDate(assessment.completedLocalDate, 'monthDayYear');
   const hasCurrentInstrument = assessment.instrumentId === INSTRUMENT.instrumentId;
@@ -39,7 +39,7 @@ export function HistoryRow({
       .join(', '),
   );
   const CellLayout = isLargeText ? Column : Row;
-  const ScoreLayout = isSmallScreen ? Column : Row;
+  const ScoreLayout = isLargeText ? Row : Column;
 
   return (
     <Touchable
@@ -59,10 +59,10 @@ export function HistoryRow({
         <CellLayout gap="sm" align="stretch">
           {cells.map(({ subscale, score, band, changeText }) => (
             <Column key={subscale} gap="none" isFlexible={!isLargeText}>
-              <Text variant="label" color="textSecondary">
+              <Text variant={isLargeText ? 'label' : 'gridLabel'} color="textSecondary">
                 {SHORT_SUBSCALE_NAMES[subscale]}
               </Text>
-              <ScoreLayout gap={isSmallScreen ? 'none' : 'xs'} align="baseline">
+              <ScoreLayout gap={isLargeText ? 'sm' : 'none'} align="baseline">
                 <Text variant="heading" color={getBandTone(subscale, band)}>
                   {score}
                 </Text>

@@ -18,7 +18,7 @@ export function RatingChanges({ record }: { record: ThoughtRecord }): ReactNode 
     <Card gap="lg">
       {beliefAfter !== null && (
         <RatingChange
-          title="Belief in the first thought"
+          title="Belief in the guilty thought"
           before={beliefBefore}
           after={beliefAfter}
         />

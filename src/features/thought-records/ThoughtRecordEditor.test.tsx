@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { getGuiltExample } from '@/content/guiltExamples';
 import { AUTOSAVE_DELAY_MS } from '@/state/thoughtRecords/createThoughtRecordForm';
 import {
@@ -66,6 +67,15 @@ describe('steps', () => {
     await user.press(screen.getByRole('button', { name: 'Next' }));
 
     expect(screen.getByRole('progressbar', { name: 'Step 6 of 7' })).toBeOnTheScreen();
+  });
+
+  test('stays on a step whose unanswered input is behind the keyboard', async () => {
+    await renderThoughtStep();
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+    await pressControl('Next');
+
+    expect(screen.getByRole('progressbar', { name: 'Step 3 of 7' })).toBeOnTheScreen();
   });
 
   test("shows the example for the profile's recipient type", async () => {

@@ -7,9 +7,10 @@ import { StepScreen } from '@/components/StepScreen';
 import { useCrisisScan } from '@/components/useCrisisScan';
 import { useSaveBeforeExit } from '@/components/useSaveBeforeExit';
 import { REVERTED_TO_DRAFT_MESSAGE } from '@/content/thoughtRecordText';
-import { findMissingField, type RequiredField, type ThoughtRecord } from '@/domain/thoughtRecord';
+import { findMissingField, type ThoughtRecord } from '@/domain/thoughtRecord';
 import { listTexts } from '@/domain/thoughtRecordInput';
 import {
+  isStepPartlyAnswered,
   REQUIRED_FIELD_STEPS,
   THOUGHT_RECORD_STEPS,
   type ThoughtRecordStep,
@@ -39,7 +40,7 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
     form.deleteRecord().then(navigation.goBack),
   );
   const [step, setStep] = useState(initialStep);
-  const [reportedField, setReportedField] = useState<RequiredField | null>(null);
+  const [wasCompleteBlocked, setWasCompleteBlocked] = useState(false);
   const isCompleting = useRef(false);
 
   const { input } = form;
@@ -58,6 +59,12 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
     void form.saveChanges();
   }
 
+  function advanceToStep(targetStep: ThoughtRecordStep): void {
+    // Next sits above the keyboard, which hides the step's second input. Reveal that input first.
+    if (Keyboard.isVisible() && isStepPartlyAnswered(step, input)) Keyboard.dismiss();
+    else showStep(targetStep);
+  }
+
   function showRecord(): void {
     const isAboveRecord = navigation.getState()?.routes.at(-2)?.name === 'ThoughtRecord';
     if (isAboveRecord) navigation.goBack();
@@ -66,7 +73,7 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
 
   async function completeRecord(): Promise<void> {
     if (missingField) {
-      setReportedField(missingField);
+      setWasCompleteBlocked(true);
       showStep(REQUIRED_FIELD_STEPS[missingField]);
       return scanTexts();
     }
@@ -84,7 +91,7 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
   const hasSupportLink = guiltType === 'end_wish' || step === 'situation' || step === 'evidence';
   const savedLabel = wasComplete && !missingField ? 'Saved' : 'Draft saved';
   // Once Complete has led back to a step, the user need not page forward again.
-  const canCompleteEarly = nextStep && (wasComplete || reportedField !== null) && !missingField;
+  const canCompleteEarly = nextStep && (wasComplete || wasCompleteBlocked) && !missingField;
 
   const footer = (
     <>
@@ -92,7 +99,9 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
       <Button
         label={nextStep ? 'Next' : 'Complete'}
         isDisabled={guiltType === null}
-        onPress={() => guardDoubleTap(() => (nextStep ? showStep(nextStep) : completeRecord()))}
+        onPress={() =>
+          guardDoubleTap(() => (nextStep ? advanceToStep(nextStep) : completeRecord()))
+        }
       />
       {canCompleteEarly && (
         <Button
@@ -123,7 +132,7 @@ export function ThoughtRecordEditor({ record, initialStep }: ThoughtRecordEditor
           guiltType={guiltType}
           input={input}
           onChange={form.updateInput}
-          missingField={reportedField && missingField}
+          missingField={wasCompleteBlocked ? missingField : null}
           saveStatus={form.hasStoredContent && !form.hasWriteError ? savedLabel : null}
         />
       )}

@@ -40,7 +40,7 @@ export function ThoughtRecordListScreen(): ReactNode {
         <EmptyState
           scene="guilt"
           title="No records yet"
-          description="Take one guilty thought and look for a fairer way to say it. There are seven short steps, with examples, and you can stop at any point."
+          description="Take one guilty thought and look for a fairer way to say it. Each step has an example, and you can stop at any point."
         />
       </Screen>
     );

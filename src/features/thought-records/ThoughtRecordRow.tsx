@@ -17,7 +17,7 @@ import { useRecordDate } from './useRecordDate';
 /** A completed record shows its balanced thought, so that the list never repeats the harsh one. */
 export function ThoughtRecordRow({ record }: { record: ThoughtRecord }): ReactNode {
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isSmallScreen } = useTheme();
   const date = useRecordDate(record);
   const { id, guiltType, beliefBefore, beliefAfter } = record;
   const name = GUILT_TYPE_NAMES[guiltType];
@@ -32,7 +32,9 @@ export function ThoughtRecordRow({ record }: { record: ThoughtRecord }): ReactNo
     >
       <Card>
         <Row>
-          {!isLargeText && <IconTile icon={GUILT_TYPE_ICONS[guiltType]} tone="guilt" />}
+          {!isLargeText && !isSmallScreen && (
+            <IconTile icon={GUILT_TYPE_ICONS[guiltType]} tone="guilt" />
+          )}
           <Row isFlexible canWrap gap="xs" justify="space-between">
             <Column gap="none">
               <Text variant="bodyStrong">{name}</Text>

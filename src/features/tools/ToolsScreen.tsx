@@ -33,7 +33,7 @@ export function ToolsScreen(): ReactNode {
       <ToolEntry
         scene={{ name: 'support', value: 3, bottomCrop: 16 }}
         title="Compassion fatigue"
-        description="Put a name to what you are going through."
+        description="Name what you are going through."
         status={describeAssessmentStatus(assessmentStatus, dateFormat)}
         onPress={() => navigation.navigate(assessmentRoute)}
         link={{
@@ -45,7 +45,7 @@ export function ToolsScreen(): ReactNode {
       <ToolEntry
         scene={{ name: 'guilt', value: 2, bottomCrop: 70 }}
         title="Guilt thought records"
-        description="Guilt is normal. Look at one thought, gently."
+        description="Find a fairer way to talk to yourself."
         status={describeThoughtRecordCounts(recordCounts.completedCount, recordCounts.draftCount)}
         onPress={() => navigation.navigate('ThoughtRecordList')}
         link={{

@@ -60,7 +60,10 @@ export function EmotionsStep({
 
   return (
     <>
-      <StepHeading question="What did you feel?" prompt={prompts.emotions} />
+      <StepHeading
+        question="What did you feel?"
+        prompt={`${prompts.emotions} Pick up to five, then rate each one below.`}
+      />
       {exampleDisclosure}
       <ChipGroup role="group" label="Feelings">
         {[...suggestedNames, ...customNames].map(renderChip)}
@@ -78,7 +81,7 @@ export function EmotionsStep({
           tone="guilt"
         />
       ) : (
-        <Caption>That makes five. Tap one to swap it for another.</Caption>
+        <Caption>That makes five. To add another, tap one to remove it.</Caption>
       )}
       {emotions.length < MAX_EMOTION_COUNT && !isBlank(pendingEmotionName) && (
         <Button variant="secondary" label="Add this feeling" onPress={addPendingEmotion} />

@@ -23,11 +23,11 @@ const STEP_PARTS: Record<AnswerStep, (keyof GuiltExample)[]> = {
 
 const PART_LABELS: Record<keyof GuiltExample, string> = {
   situation: 'What happened',
-  thought: 'Their thought',
-  emotions: 'What they felt',
+  thought: 'The thought',
+  emotions: 'The feelings',
   evidenceFor: 'What makes it seem true',
   evidenceAgainst: 'What it leaves out',
-  balancedThought: 'Their fairer thought',
+  balancedThought: 'A fairer thought',
   outcome: 'Afterward',
 };
 
@@ -64,6 +64,7 @@ export function ExampleDisclosure({
       </Row>
       {isExpanded && (
         <Card>
+          <Caption>Another caregiver might write:</Caption>
           {STEP_PARTS[step].map((part) => (
             <Column key={part} gap="xxs">
               <Text variant="label" color="guilt">

@@ -11,7 +11,7 @@ export function OutcomeStep({ input, exampleDisclosure, onChange }: StepProps): 
   return (
     <>
       <StepHeading
-        question="How does it sit now?"
+        question="Back to the guilty thought"
         prompt="Any answer is fine, even if nothing has changed."
       />
       <RatingCard

@@ -56,7 +56,7 @@ export function EvidenceStep(props: StepProps): ReactNode {
     <>
       <StepHeading
         question="Is it the whole story?"
-        prompt="Check the judgment, not the feeling."
+        prompt="Your feelings are real. Two questions can show whether the thought is fair to you."
       />
       {props.exampleDisclosure}
       <Column gap="xxs">
@@ -87,17 +87,17 @@ export function BalancedThoughtStep(props: StepProps): ReactNode {
 
   return (
     <>
-      <StepHeading question="What is a fairer way to say it?" prompt={prompts.balancedThought} />
+      <StepHeading question="What is a fairer thought?" prompt={prompts.balancedThought} />
       <AnswerField
         {...props}
         field="balancedThought"
-        placeholder="It needn't be cheerful, only true"
+        placeholder="It doesn't have to be cheerful, only true"
       />
       {props.exampleDisclosure}
       {!isBlank(input.evidenceAgainst) && (
         <Card gap="xs">
           <Text variant="label" color="textSecondary">
-            What you said it leaves out
+            From your last step
           </Text>
           <Text variant="caption">{input.evidenceAgainst}</Text>
         </Card>
