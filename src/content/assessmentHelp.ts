@@ -36,20 +36,22 @@ const CONCERN_ADVICE: Record<AssessmentConcern, ConcernAdvice> = {
 };
 
 /** Replaces the advice that assumes the user is still caring for someone. */
-const AFTER_CARING_BODIES: Partial<Record<AssessmentConcern, string>> = {
-  sustainedStrain:
-    'You could start with: "I was caring for someone, and it has affected my own health." Ask about counseling, or a group for former caregivers.',
-  burnout:
-    'Tiredness can last long after the caring ends. People find it easier to say yes to one clear job, like a meal or an errand.',
-  lowSatisfaction:
-    'Much of what you did went unseen, even by you. You did not have to enjoy caring for it to count.',
+const AFTER_CARING_ADVICE: Partial<Record<AssessmentConcern, Partial<ConcernAdvice>>> = {
+  sustainedStrain: {
+    body: 'You could start with: "I was caring for someone, and it has affected my own health." Ask about counseling, or a group for former caregivers.',
+  },
+  burnout: {
+    title: 'Let someone help',
+    body: 'Tiredness can last long after the caring ends. People find it easier to say yes to one clear job, like a meal or an errand.',
+  },
+  lowSatisfaction: {
+    body: 'Much of what you did went unseen, even by you. You did not have to enjoy caring for it to count.',
+  },
 };
 
 export function getConcernAdvice(
   concern: AssessmentConcern,
   hasCaringEnded: boolean,
 ): ConcernAdvice {
-  const advice = CONCERN_ADVICE[concern];
-  const afterCaringBody = hasCaringEnded && AFTER_CARING_BODIES[concern];
-  return afterCaringBody ? { ...advice, body: afterCaringBody } : advice;
+  return { ...CONCERN_ADVICE[concern], ...(hasCaringEnded && AFTER_CARING_ADVICE[concern]) };
 }

@@ -53,7 +53,7 @@ export const PATTERN_SUMMARIES: Record<FatiguePattern, string> = {
 export const SCORE_EXPLANATIONS: Record<Subscale, Record<ScoreLevel, string>> = {
   cs: {
     low: 'Caring gives you very little back right now. That says how hard it is, not how much you care.',
-    lowerModerate: 'There are good moments, but they are few, and the work can bury them.',
+    lowerModerate: 'There are good moments, but the work can bury them.',
     upperModerate: 'Caring often feels worthwhile, though some days it is only work.',
     high: 'Caring still gives you something back. You can feel that and be tired, too.',
   },

@@ -79,7 +79,7 @@ export const THOUGHT_RECORD_STATES: ScreenState[] = [
       'Next',
       failWrites,
       fillField('A fairer thought', 'I keep showing up.'),
-      'Close',
+      'Next',
     ],
   },
   { name: 'thought-page', scenario: 'thought-records', steps: OPEN_RECORD },

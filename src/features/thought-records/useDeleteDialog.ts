@@ -10,7 +10,7 @@ export function useDeleteDialog(
   return () =>
     showConfirmDialog({
       title: `Delete this ${noun}?`,
-      message: "Everything you wrote in it will be removed from this phone. This can't be undone.",
+      message: 'Everything you wrote in it will be gone for good.',
       confirmLabel: 'Delete',
       onConfirm: deleteRecord,
     });

@@ -47,7 +47,7 @@ export function ToolEntry({
               {status}
             </Text>
           </Column>
-          {!isLargeText && <Icon icon={ChevronRight} color={scene.name} size={20} />}
+          <Icon icon={ChevronRight} color={scene.name} size={20} />
         </View>
       </Touchable>
       <Touchable label={link.label} onPress={link.onPress} style={styles.row}>

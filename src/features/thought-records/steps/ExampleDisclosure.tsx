@@ -47,7 +47,7 @@ export function ExampleDisclosure({
 
   return (
     <Column gap="xs">
-      <Row canWrap gap="xs" justify="space-between">
+      <Row canWrap justify="space-between">
         <InlineButton
           label={isExpanded ? 'Hide the example' : 'See an example'}
           icon={Lightbulb}
