@@ -34,14 +34,14 @@ export function InsightLayout({
   concern,
   onDismiss,
 }: InsightLayoutProps): ReactNode {
-  const { isLargeText } = useTheme();
+  const { isLargeText, isSmallScreen } = useTheme();
   const openTool = useOpenTool();
   const tool = chooseTool(concern, useHasAccess());
 
   return (
     <RowGroup>
       <View style={styles.finding}>
-        {!isLargeText && <IconTile icon={icon} tone={tone} />}
+        {!isLargeText && !isSmallScreen && <IconTile icon={icon} tone={tone} />}
         <Column gap="xxs" isFlexible>
           <Row align="flex-start" justify="space-between">
             <Heading variant="bodyStrong">{title}</Heading>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StrainChart } from '@/components/chart/StrainChart';
 import { useChartModel } from '@/components/chart/useChartModel';
 import { formatCount } from '@/content/formatCount';
+import { REPORT_BAND_LABELS } from '@/content/reportText';
 import type { CompletedAssessment } from '@/domain/assessment';
 import type { Trend } from '@/domain/trend';
 import { useProfile } from '@/state/profile';
@@ -32,7 +33,9 @@ export function ReportPreview({ trend, assessments }: ReportPreviewProps): React
   return (
     <Card padding="md" gap="xs">
       <Heading variant="captionStrong">{"What's on the page"}</Heading>
-      {checkInCount > 0 && <StrainChart model={model} summary={trend.summary} />}
+      {checkInCount > 0 && (
+        <StrainChart model={{ ...model, bandLabels: REPORT_BAND_LABELS }} summary={trend.summary} />
+      )}
       {items.map((item) => (
         <Row key={item} gap="sm">
           <Icon icon={Check} color="primary" size={18} />

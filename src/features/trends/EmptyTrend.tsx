@@ -5,7 +5,11 @@ import { findShortestTrendDayCount } from '@/domain/trend';
 import { useAppContext, useStore } from '@/state/AppContext';
 import { setTrendDayCount } from '@/state/trends/trends';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
+import { Heading, Text } from '@/ui/Text';
+
+const TITLE = 'Check in on at least 2 days to see a trend.';
 
 /** For a window with too few check-ins for a chart. */
 export function EmptyTrend({ recentCheckIns }: { recentCheckIns: CheckIn[] }): ReactNode {
@@ -17,13 +21,31 @@ export function EmptyTrend({ recentCheckIns }: { recentCheckIns: CheckIn[] }): R
   const description = hasCheckedIn
     ? "Today's is in. One more, on another day, draws your chart."
     : 'Missed days are fine. They show as gaps, never as bad days.';
+  const checkInButton = !hasCheckedIn && (
+    <Button
+      label={checkInDraft ? 'Continue check-in' : 'Check in'}
+      onPress={() => navigation.navigate('CheckIn')}
+    />
+  );
 
+  if (recentCheckIns.length === 0) {
+    return (
+      <EmptyState scene="energy" title={TITLE} description={description}>
+        {checkInButton}
+      </EmptyState>
+    );
+  }
+
+  // An insight card precedes this one, and an illustration would push the buttons off the screen.
   return (
-    <EmptyState
-      scene="energy"
-      title="Check in on at least 2 days to see a trend."
-      description={description}
-    >
+    <Card padding="xl">
+      <Heading variant="heading" align="center">
+        {TITLE}
+      </Heading>
+      <Text color="textSecondary" align="center">
+        {description}
+      </Text>
+      {checkInButton}
       {longerDayCount && (
         <Button
           variant="secondary"
@@ -31,12 +53,6 @@ export function EmptyTrend({ recentCheckIns }: { recentCheckIns: CheckIn[] }): R
           onPress={() => setTrendDayCount(store, longerDayCount)}
         />
       )}
-      {!hasCheckedIn && (
-        <Button
-          label={checkInDraft ? 'Continue check-in' : 'Check in'}
-          onPress={() => navigation.navigate('CheckIn')}
-        />
-      )}
-    </EmptyState>
+    </Card>
   );
 }

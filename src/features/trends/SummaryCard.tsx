@@ -7,10 +7,12 @@ import type { GuiltType } from '@/domain/thoughtRecord';
 import type { TrendAverages } from '@/domain/trend';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { Row } from '@/ui/layout';
 import { Caption, Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
+
+/** More tied guilt types do not fit in a column, so the figures become rows. */
+const MAX_COLUMN_TIE_COUNT = 2;
 
 interface SummaryCardProps {
   averages: TrendAverages;
@@ -19,7 +21,7 @@ interface SummaryCardProps {
 }
 
 export function SummaryCard({ averages, checkInCount, guiltTypes }: SummaryCardProps): ReactNode {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isSmallScreen } = useTheme();
   const guiltNames = guiltTypes.map((guiltType) => GUILT_TYPE_NAMES[guiltType]).join(', ');
   const figures = [
     {
@@ -36,28 +38,32 @@ export function SummaryCard({ averages, checkInCount, guiltTypes }: SummaryCardP
       isCompact: guiltTypes.length > 1,
     },
   ];
+  const hasColumns = !isLargeText && !isSmallScreen && guiltTypes.length <= MAX_COLUMN_TIE_COUNT;
 
   return (
-    <Card padding="sm">
-      <View style={isLargeText ? styles.column : styles.row}>
+    <Card padding={hasColumns ? 'sm' : 'lg'}>
+      <View style={hasColumns ? styles.columns : styles.rows}>
         {figures.map(({ label, value, description, bandStyle, isCompact }, index) => (
           <View
             key={label}
             accessible
             aria-label={description}
             style={[
-              !isLargeText && styles.cell,
-              !isLargeText && index > 0 && { borderLeftWidth: 1, borderColor: colors.border },
-              isCompact && styles.shrinkingCell,
+              hasColumns ? styles.column : styles.row,
+              hasColumns && index > 0 && { borderLeftWidth: 1, borderColor: colors.border },
+              isCompact && styles.shrinkable,
             ]}
           >
-            <Row gap="xs" justify="center">
+            <Caption>{label}</Caption>
+            <View style={styles.value}>
               {bandStyle && <Icon icon={bandStyle.icon} color={bandStyle.tone} size={20} />}
-              <Text variant={isCompact ? 'captionStrong' : 'heading'} align="center">
+              <Text
+                variant={isCompact ? 'captionStrong' : 'heading'}
+                align={hasColumns ? 'center' : 'left'}
+              >
                 {value}
               </Text>
-            </Row>
-            <Caption align="center">{label}</Caption>
+            </View>
           </View>
         ))}
       </View>
@@ -66,8 +72,21 @@ export function SummaryCard({ averages, checkInCount, guiltTypes }: SummaryCardP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  column: { gap: SPACING.md },
-  cell: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.sm },
-  shrinkingCell: { flexShrink: 1 },
+  columns: { flexDirection: 'row' },
+  column: {
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
+  rows: { gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  shrinkable: { flexShrink: 1 },
 });

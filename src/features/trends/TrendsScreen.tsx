@@ -73,8 +73,8 @@ export function TrendsScreen(): ReactNode {
       />
       {hasChart ? (
         <>
-          <SummaryCard averages={averages} checkInCount={checkInCount} guiltTypes={guiltTypes} />
           <ChartCard {...data} />
+          <SummaryCard averages={averages} checkInCount={checkInCount} guiltTypes={guiltTypes} />
         </>
       ) : (
         <EmptyTrend recentCheckIns={data.recentCheckIns} />
