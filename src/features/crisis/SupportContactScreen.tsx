@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useConfirmDialog } from '@/components/ConfirmDialog';
 import { SaveError } from '@/components/SaveError';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -43,6 +44,8 @@ export function SupportContactScreen(): ReactNode {
   }, [isWritten, navigation]);
 
   function submitContact(): void {
+    // The keyboard would cover the error below the phone number.
+    Keyboard.dismiss();
     setAreErrorsVisible(true);
     if (nameError || phoneNumberError || save.isPending || isWritten) return;
     save.mutate({
@@ -73,9 +76,7 @@ export function SupportContactScreen(): ReactNode {
       <Column gap="lg">
         <Column gap="sm">
           <Heading>Who would you call on a bad night?</Heading>
-          <Text color="textSecondary">
-            A friend, a relative or a crisis line. You can call or text them from the crisis screen.
-          </Text>
+          <Text color="textSecondary">A friend, a relative or a crisis line.</Text>
         </Column>
         <TextField
           label="Name"
@@ -97,8 +98,8 @@ export function SupportContactScreen(): ReactNode {
           onSubmitEditing={submitContact}
         />
         <Caption>
-          The app never contacts them by itself. Their name and number show even when the app is
-          locked.
+          Their name and number show on the crisis screen, even when the app is locked. The app
+          never contacts them by itself.
         </Caption>
         {savedName !== null && (
           <Button variant="dangerText" label="Remove contact" onPress={confirmRemoval} />

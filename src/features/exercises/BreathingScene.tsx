@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BreathingPhase } from '@/domain/breathing';
 import { SKY_COLORS } from '@/ui/colors';
 import { Landscape } from '@/ui/illustrations/Landscape';
@@ -8,13 +9,13 @@ import { useTheme } from '@/ui/theme';
 import { BreathingMoon } from './BreathingMoon';
 
 const VIEW_BOX_HEIGHT = 440;
-const HILL_HEIGHT = 120;
+const HILL_HEIGHT = 128;
 /** How far the outer halo may reach below the farthest ridge, in view box units. */
-const MOON_OVERLAP = 30;
+const MOON_OVERLAP = 38;
 const COLORS = { skyBottom: '#6F5682', hillFar: '#4F4675', hillMiddle: '#3B3A65' };
 
-/** The points that the header, the text and the footer need. The scene takes the remainder. */
-const RESERVED_HEIGHT = { regularText: 380, largeText: 580 };
+/** The points that the header, the text and the footer need. The scene takes the rest of the safe area. */
+const RESERVED_HEIGHT = { regularText: 324, largeText: 490 };
 const MIN_SCENE_HEIGHT = 220;
 const MAX_MOON_WIDTH_FRACTION = 0.82;
 
@@ -33,9 +34,13 @@ const STAR_POSITIONS = [
 export function BreathingScene({ phase }: { phase: BreathingPhase }): ReactNode {
   const { colors, isLargeText } = useTheme();
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const pointsPerUnit = width / SCENE_WIDTH;
   const reservedHeight = RESERVED_HEIGHT[isLargeText ? 'largeText' : 'regularText'];
-  const sceneHeight = Math.max(height - reservedHeight, MIN_SCENE_HEIGHT);
+  const sceneHeight = Math.max(
+    height - insets.top - insets.bottom - reservedHeight,
+    MIN_SCENE_HEIGHT,
+  );
   const skyHeight = sceneHeight - (HILL_HEIGHT - MOON_OVERLAP) * pointsPerUnit;
 
   return (
