@@ -46,6 +46,7 @@ export const DAILY_STATES: ScreenState[] = [
   { name: 'today-long-name', scenario: 'long-text' },
   { name: 'today-rest-card', scenario: 'rest-needed' },
   { name: 'today-rest-accepted', scenario: 'rest-needed', steps: ["I'll rest"] },
+  { name: 'today-all-suggestions', scenario: 'all-suggestions', steps: ["I'll rest"] },
   { name: 'today-rest-error', scenario: 'rest-needed', steps: [failWrites, "I'll rest"] },
   { name: 'today-draft', scenario: 'first-weeks', steps: [...answerCheckIn(['Low']), 'Close'] },
   { name: 'check-in-unanswered', scenario: 'first-weeks', steps: ['Check in'] },
