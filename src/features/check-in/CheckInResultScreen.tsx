@@ -46,10 +46,7 @@ export function CheckInResultScreen({ route }: CheckInResultScreenProps): ReactN
   return (
     <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
       {hasDateChanged && (
-        <Notice
-          kind="info"
-          message="The date changed while this was open, so it is saved as today's check-in."
-        />
+        <Notice kind="info" message="The date changed, so this is saved as today's check-in." />
       )}
       <Column gap="xs">
         <FocusedHeading align="center">{RESULT_HEADLINES[checkIn.band]}</FocusedHeading>

@@ -20,8 +20,7 @@ const FAILURE_TEXT: Record<FailureKind, { title: string; description: string }> 
   },
   newer_database: {
     title: 'Your records need a newer version.',
-    description:
-      'They were saved by a later version of this app. Nothing has been deleted. Update the app to open them.',
+    description: 'Nothing has been deleted. Update the app to open them.',
   },
   render: {
     title: 'Something went wrong on our side.',

@@ -24,8 +24,10 @@ export function Greeting(): ReactNode {
   const { isLargeText } = useTheme();
   const isNameLong = firstName !== null && firstName.length > MAX_DISPLAY_NAME_LENGTH;
   const variant = isLargeText || isNameLong ? 'heading' : 'display';
+  // With large text, a long name would fill the screen and break inside a word.
+  const hasName = Boolean(firstName) && !(isLargeText && isNameLong);
   return (
-    <Heading variant={variant}>{firstName ? `${salutation}, ${firstName}` : salutation}</Heading>
+    <Heading variant={variant}>{hasName ? `${salutation}, ${firstName}` : salutation}</Heading>
   );
 }
 

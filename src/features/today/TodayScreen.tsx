@@ -23,7 +23,8 @@ const WEEK_DAY_COUNT = 7;
 
 export function TodayScreen(): ReactNode {
   const { isLargeText } = useTheme();
-  const hasDraft = useStore().checkInDraft !== null;
+  // Reading one property avoids a render of this screen for each character typed in the note.
+  const hasDraft = useStore().checkInDraft?.localDate !== undefined;
   const data = useTodayData();
   useSplashScreenDismissal(data !== undefined);
   if (!data) return <Screen header={<TodayHeader />} />;
