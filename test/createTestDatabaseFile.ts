@@ -1,7 +1,7 @@
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 import type { DatabaseFile, SqlConnection, SqlValue } from '@/services/Database';
 
-const sqlJsPromise = initSqlJs();
+export const sqlJsPromise = initSqlJs();
 
 export interface TestDatabaseFile extends DatabaseFile {
   /** The files that `archiveFile` renamed. */

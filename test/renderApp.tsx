@@ -5,7 +5,11 @@ import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { FakeTimePicker } from '../dev/fakes/FakeTimePicker';
 import { applyScenario } from '../dev/scenarios/applyScenario';
 import type { Scenario } from '../dev/scenarios/seed';
-import { createTestDatabaseFile, type TestDatabaseFile } from './createTestDatabaseFile';
+import {
+  createTestDatabaseFile,
+  sqlJsPromise,
+  type TestDatabaseFile,
+} from './createTestDatabaseFile';
 import { advanceTime } from './userActions';
 
 interface RenderAppOptions {
@@ -20,6 +24,8 @@ export async function renderApp({
   scenario,
   databaseFile = createTestDatabaseFile(),
 }: RenderAppOptions = {}) {
+  // WebAssembly compiles in real time, which advancing the fake timers does not wait for.
+  await sqlJsPromise;
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const fakes = { ...createFakeServices(databaseFile), TimePicker: FakeTimePicker };
   if (scenario) await applyScenario(scenario, fakes);
