@@ -8,7 +8,7 @@ export const PLAN_NAMES: Record<BillingPeriod, string> = { year: 'Yearly', month
 export const PAYWALL_BENEFITS = [
   'See the strain building, early',
   'Work through guilt, step by step',
-  'Check-ins and your data stay free',
+  'Check-ins and records stay free',
 ];
 
 export const STORE_UNAVAILABLE_MESSAGE = 'Store unavailable, try later';

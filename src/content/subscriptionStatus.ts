@@ -5,7 +5,7 @@ import { formatCount } from './formatCount';
 const FREE_FEATURES_TEXT = 'Check-ins, rest, and what you wrote stay free.';
 
 const UNVERIFIED_TEXT =
-  'The app has not reached the store for over 7 days. Go online and try again.';
+  "The app hasn't reached the store for over 7 days. Go online and try again.";
 
 /** The status in a few words, for a settings row. */
 export function formatAccessSummary(access: AccessState): string {

@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { PAYWALL_BENEFITS } from '@/content/subscriptionPlans';
 import { useAccessState } from '@/state/subscription/entitlement';
 import { useStoreActions } from '@/state/subscription/useStoreActions';
+import { Button } from '@/ui/Button';
 import { HeaderBar } from '@/ui/HeaderBar';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
@@ -26,17 +27,22 @@ const RECORDS_LABEL = 'Your records';
 
 /** The offer for a user without a subscription. In a tab it has no Close button. */
 export function Paywall({ placement }: { placement: 'tab' | 'stack' }): ReactNode {
+  const navigation = useNavigation();
   const isCompact = useIsCompact();
   const plans = usePlanSelection();
   const actions = useStoreActions();
   const isUnverified = useAccessState().kind === 'unverified';
+
+  function openRecords(): void {
+    navigation.navigate('YourRecords');
+  }
 
   return (
     <OfferScreen
       canShowHorizon={!isUnverified}
       header={
         placement === 'tab' ? (
-          <HeaderBar leading={<RecordsLink />} trailing={<CrisisLink />} />
+          <HeaderBar leading={<RecordsLink onPress={openRecords} />} trailing={<CrisisLink />} />
         ) : (
           <ScreenHeader exit="close" trailing={<CrisisLink />} />
         )
@@ -50,21 +56,18 @@ export function Paywall({ placement }: { placement: 'tab' | 'stack' }): ReactNod
       <PlanList plans={plans} />
       {/* When space is short, the prices come first, so that they are visible with the button. */}
       {!isUnverified && isCompact && <BenefitList />}
-      {placement === 'stack' && <RecordsLink />}
+      {placement === 'stack' && (
+        <Button variant="text" icon={FolderHeart} label={RECORDS_LABEL} onPress={openRecords} />
+      )}
     </OfferScreen>
   );
 }
 
-function RecordsLink(): ReactNode {
-  const navigation = useNavigation();
+function RecordsLink({ onPress }: { onPress: () => void }): ReactNode {
   const { isLargeText } = useTheme();
 
   return (
-    <Touchable
-      label={RECORDS_LABEL}
-      onPress={() => navigation.navigate('YourRecords')}
-      style={styles.link}
-    >
+    <Touchable label={RECORDS_LABEL} onPress={onPress} style={styles.link}>
       {!isLargeText && <Icon icon={FolderHeart} color="primary" size={18} />}
       <Text variant="barLabel" color="primary">
         {RECORDS_LABEL}
@@ -74,8 +77,10 @@ function RecordsLink(): ReactNode {
 }
 
 function BenefitList(): ReactNode {
+  const { isLargeText } = useTheme();
+
   return (
-    <Column gap="xs">
+    <Column gap={isLargeText ? 'lg' : 'xs'}>
       {PAYWALL_BENEFITS.map((benefit) => (
         <Row key={benefit} gap="sm">
           <Icon icon={Check} color="primary" size={20} />

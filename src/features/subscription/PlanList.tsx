@@ -15,6 +15,7 @@ import { Column, Row } from '@/ui/layout';
 import { Caption, Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
+import { useIsCompact } from './useIsCompact';
 import type { PlanSelection } from './usePlanSelection';
 
 /** The plans and the renewal terms of the selected one, or the reason why there are none. */
@@ -49,6 +50,8 @@ function PlanChoice({ product, isSelected, onPress }: PlanChoiceProps): ReactNod
   const { languageTag } = useServices().locale.getSettings();
   const name = PLAN_NAMES[product.period];
   const detail = formatPlanDetail(product, languageTag);
+  const isCompact = useIsCompact();
+  const price = <Text variant="bodyStrong">{`${product.displayPrice} / ${product.period}`}</Text>;
 
   return (
     <Choice
@@ -57,13 +60,16 @@ function PlanChoice({ product, isSelected, onPress }: PlanChoiceProps): ReactNod
       isSelected={isSelected}
       onPress={onPress}
     >
-      <Column isFlexible gap="none">
-        <Row canWrap gap="xs" justify="space-between">
-          <Text variant="bodyStrong">{name}</Text>
-          <Text variant="bodyStrong">{`${product.displayPrice} / ${product.period}`}</Text>
-        </Row>
-        <Caption>{detail}</Caption>
-      </Column>
+      <Row isFlexible gap="sm">
+        <Column isFlexible gap="none">
+          <Row canWrap gap="xs" justify="space-between">
+            <Text variant="bodyStrong">{name}</Text>
+            {isCompact && price}
+          </Row>
+          <Caption>{detail}</Caption>
+        </Column>
+        {!isCompact && price}
+      </Row>
     </Choice>
   );
 }
@@ -85,7 +91,7 @@ function PlanPlaceholder({ isLoading }: { isLoading: boolean }): ReactNode {
               {STORE_UNAVAILABLE_MESSAGE}
             </Text>
             <Caption align="center">
-              Check your connection. Your check-in and everything you wrote still work.
+              Check your connection. Your records are all still here.
             </Caption>
           </>
         )}

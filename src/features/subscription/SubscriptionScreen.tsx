@@ -35,7 +35,11 @@ export function SubscriptionScreen(): ReactNode {
           <PlanList plans={plans} />
         </Section>
       )}
-      <ManageSubscriptionRow description="Change or cancel it in your store account." />
+      <ManageSubscriptionRow
+        description={
+          isSubscribed ? 'Change or cancel it in your store account.' : 'Opens your store account.'
+        }
+      />
     </OfferScreen>
   );
 }
