@@ -3,14 +3,9 @@ import type { ReactNode } from 'react';
 import { CrisisButton } from '@/components/CrisisButton';
 import { FocusedHeading } from '@/components/FocusedHeading';
 import { Button } from '@/ui/Button';
-import { HeaderBar } from '@/ui/HeaderBar';
-import { Horizon } from '@/ui/illustrations/Horizon';
-import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
 import { useDoubleTapGuard } from '@/ui/useDoubleTapGuard';
-
-const TALL_HORIZON_HEIGHT = 360;
+import { LockScreenFrame } from './LockScreenFrame';
 
 const LOCKED_TEXT = {
   title: 'Just for you.',
@@ -35,17 +30,13 @@ export function LockScreen({
   onDisable,
   onOpenCrisis,
 }: LockScreenProps): ReactNode {
-  const { isLargeText, isSmallScreen } = useTheme();
   const guardDoubleTap = useDoubleTapGuard();
   const { title, description } = hasPasscode ? LOCKED_TEXT : NO_PASSCODE_TEXT;
 
   return (
-    <Screen
-      contentKey={title}
-      header={<HeaderBar trailing={<CrisisButton onPress={onOpenCrisis} />} />}
-      hero={
-        !isLargeText && <Horizon visibleHeight={isSmallScreen ? undefined : TALL_HORIZON_HEIGHT} />
-      }
+    <LockScreenFrame
+      key={title}
+      headerAction={<CrisisButton onPress={onOpenCrisis} />}
       footer={
         <Button
           icon={LockOpen}
@@ -56,6 +47,6 @@ export function LockScreen({
     >
       <FocusedHeading variant="display">{title}</FocusedHeading>
       <Text color="textSecondary">{description}</Text>
-    </Screen>
+    </LockScreenFrame>
   );
 }
