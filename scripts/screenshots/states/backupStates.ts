@@ -33,6 +33,11 @@ export const BACKUP_STATES: ScreenState[] = [
     steps: [...OPEN_EXPORT, failFileOperations, 'Export file'],
   },
   { name: 'import', scenario: 'first-launch', steps: ['I have a backup'] },
+  {
+    name: 'import-progress',
+    scenario: 'import-first-launch',
+    steps: ['I have a backup', holdReads, 'Choose a file'],
+  },
   { name: 'import-damaged', scenario: 'import-damaged', steps: CHOOSE_FILE_FROM_WELCOME },
   { name: 'import-preview', scenario: 'import-first-launch', steps: CHOOSE_FILE_FROM_WELCOME },
   {

@@ -52,9 +52,8 @@ export function DeleteDataScreen(): ReactNode {
     <Screen header={header} footer={footer}>
       <Heading>{"This can't be undone"}</Heading>
       <Text color="textSecondary">
-        {`This erases ${formatStoredData(counts)} from this phone, along with drafts, reminders and settings.`}
+        {`This erases ${formatStoredData(counts)}, with all drafts and settings. It does not cancel a subscription.`}
       </Text>
-      <ManageSubscriptionRow description="Deleting your data does not cancel a subscription." />
       <RowGroup>
         <ListRow
           icon={Share}
@@ -64,6 +63,7 @@ export function DeleteDataScreen(): ReactNode {
           onPress={() => navigation.navigate('Export')}
         />
       </RowGroup>
+      <ManageSubscriptionRow description="Opens your store account." />
     </Screen>
   );
 }

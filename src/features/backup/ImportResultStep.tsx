@@ -37,7 +37,7 @@ export function ImportResultStep({
         </>
       }
     >
-      <FocusedHeading variant="display">{title}</FocusedHeading>
+      <FocusedHeading>{title}</FocusedHeading>
       <Text color="textSecondary">{description}</Text>
     </Screen>
   );

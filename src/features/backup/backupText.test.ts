@@ -25,10 +25,10 @@ test('formatPreviewError does not blame the file for a database failure', () => 
 
 test.each([
   [{ checkIns: 0, assessments: 0, thoughtRecords: 0 }, 'your profile'],
-  [{ checkIns: 1, assessments: 0, thoughtRecords: 0 }, 'your profile and 1 check-in'],
+  [{ checkIns: 1, assessments: 0, thoughtRecords: 0 }, 'your profile and 1\u00A0check-in'],
   [
     { checkIns: 3650, assessments: 0, thoughtRecords: 2 },
-    'your profile, 3,650 check-ins and 2 thought records',
+    'your profile, 3,650\u00A0check-ins and 2\u00A0thought records',
   ],
 ])('formatStoredData lists the nonzero counts of %j', (counts, expected) => {
   expect(formatStoredData(counts)).toBe(expected);

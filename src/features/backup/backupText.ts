@@ -7,6 +7,8 @@ import {
 } from '@/domain/backup';
 import type { RecordCounts } from '@/state/backup/recordCounts';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const RECORD_NOUNS: Record<ListName, string> = {
   checkIns: 'check-in',
   restPermissions: 'rest card',
@@ -45,7 +47,9 @@ export function formatStoredData(counts: RecordCounts): string {
   const listNames = Object.keys(counts) as (keyof RecordCounts)[];
   const items = listNames
     .filter((listName) => counts[listName] > 0)
-    .map((listName) => formatCount(counts[listName], RECORD_NOUNS[listName]));
+    .map((listName) => formatCount(counts[listName], RECORD_NOUNS[listName]))
+    // A count at the end of a line would read as part of the previous item.
+    .map((item) => item.replace(' ', NO_BREAK_SPACE));
   const lastItem = items.pop();
   const leadingText = ['your profile', ...items].join(', ');
   return lastItem ? `${leadingText} and ${lastItem}` : leadingText;

@@ -14,7 +14,7 @@ export function PrivacyScreen(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader title="Privacy" />}>
-      <Heading>What you write stays with you.</Heading>
+      <Heading>Your words stay with you.</Heading>
       <Text color="textSecondary">{PRIVACY_SUMMARY}</Text>
       {PRIVACY_SECTIONS.map((section) => (
         <TextSection key={section.title} {...section} />

@@ -78,8 +78,8 @@ function CaringEndedSetting(): ReactNode {
       <SaveError isVisible={save.isError} />
       <Caption>
         {hasCaringEnded
-          ? 'Whatever you feel now, grief or relief or both, is allowed. Reminders and suggestions to retake the assessment have stopped. All your records stay, and you can turn this off at any time.'
-          : 'If the person has died, or no longer needs your care, the app can stop its reminders and suggestions to retake the assessment, and change its words to fit. All your records stay, and you can undo it.'}
+          ? 'Whatever you feel now, grief or relief or both, is allowed. The app has stopped its reminders. Your records stay, and you can undo this at any time.'
+          : 'If the person has died, or no longer needs your care, the app can stop its reminders and change its words to fit. Your records stay, and you can undo this.'}
       </Caption>
     </Section>
   );

@@ -106,7 +106,7 @@ function ReminderTimeRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: SPACING.xs },
+  footnote: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
   // The iOS spinner has a fixed width, which can exceed the card's. Android draws nothing here.
   picker: { alignItems: 'center' },
   inset: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
