@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { Tone } from './colors';
+import { InertContext } from './InertContext';
 import { Column, Row } from './layout';
 import { limitInsertion } from './limitInsertion';
 import { Notice } from './Notice';
@@ -48,6 +49,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
+  const isInert = use(InertContext);
   const [isFocused, setIsFocused] = useState(false);
   const { maxScale, lineHeight, ...font } = TYPOGRAPHY.body;
   const characterCount = Array.from(value).length;
@@ -71,6 +73,7 @@ export function TextField({
         <TextInput
           {...inputProps}
           aria-label={label}
+          editable={!isInert}
           value={value}
           onChangeText={(text) => onChangeText(limitInsertion(value, text, maxLength))}
           onFocus={() => setIsFocused(true)}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { InertContext } from './InertContext';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'role' | 'aria-label'> {
   /** The accessible name. */
@@ -22,12 +23,15 @@ export function Touchable({
   disabled,
   ...pressableProps
 }: TouchableProps): ReactNode {
+  const isInert = use(InertContext);
+
   return (
     <Pressable
       {...pressableProps}
       role={role}
       aria-label={label}
       disabled={disabled}
+      focusable={!isInert}
       style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.4 }]}
     />
   );

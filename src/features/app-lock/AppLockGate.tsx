@@ -7,6 +7,7 @@ import { createAppLockController } from '@/state/appLock/createAppLockController
 import { createGatedServices } from '@/state/appLock/createGatedServices';
 import { useDeviceSettings } from '@/state/deviceSettings';
 import { ServicesContext } from '@/state/ServicesContext';
+import { InertContext } from '@/ui/InertContext';
 import { LockOverlay } from './LockOverlay';
 import { PrivacyCover } from './PrivacyCover';
 
@@ -38,7 +39,9 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
         collapsable={false}
         style={[styles.content, isHidden && styles.hidden]}
       >
-        <ServicesContext value={gatedServices}>{children}</ServicesContext>
+        <InertContext value={isLocked}>
+          <ServicesContext value={gatedServices}>{children}</ServicesContext>
+        </InertContext>
       </View>
       {isHidden && (
         <View style={StyleSheet.absoluteFill}>{isLocked ? <LockOverlay /> : <PrivacyCover />}</View>

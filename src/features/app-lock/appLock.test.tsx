@@ -32,6 +32,17 @@ test('after a failed prompt, only the lock screen is visible and accessible', as
   expect(screen.getByText(/Ruth/, { includeHiddenElements: true })).not.toBeVisible();
 });
 
+test('no control under the lock can take the focus of a hardware keyboard', async () => {
+  await renderApp({ scenario: 'locked' });
+
+  const buttons = screen.getAllByRole('button', { includeHiddenElements: true });
+
+  const focusableButtons = buttons.filter(({ props }) => props.focusable);
+  expect(focusableButtons.map(({ props }) => props.accessibilityLabel)).toEqual(
+    LOCK_SCREEN_BUTTONS,
+  );
+});
+
 test('a notification tap opens the check-in only after the unlock', async () => {
   const { fakes, runAndSettle } = await renderApp({ scenario: 'locked' });
 
