@@ -81,12 +81,8 @@ function readRows<Row>(
   parameters: SqlValue[] = [],
 ): Row[] {
   if (!sqlite) throw new Error('The database file has no open connection');
-  const statement = sqlite.prepare(sql, parameters);
-  try {
-    const rows: Row[] = [];
-    while (statement.step()) rows.push(statement.getAsObject() as Row);
-    return rows;
-  } finally {
-    statement.free();
-  }
+  const [{ columns = [], values = [] } = {}] = sqlite.exec(sql, parameters);
+  return values.map(
+    (row) => Object.fromEntries(columns.map((name, index) => [name, row[index]])) as Row,
+  );
 }

@@ -1,3 +1,5 @@
+import { createThoughtRecordScenario, DRAFT_FIELDS } from '../dev/scenarios/thoughtRecordScenarios';
+import { renderApp } from './renderApp';
 import { fillField, pressControl } from './userActions';
 
 export async function openRecordList() {
@@ -33,4 +35,12 @@ export async function answerSteps({
   await skipSteps(3);
   await fillField('A fairer thought', balancedThought);
   await pressControl('Next');
+}
+
+/** Opens a draft, which is on the evidence step unless `fields` changes its last answer. */
+export async function renderDraft(fields = {}, profileFields = {}) {
+  const scenario = createThoughtRecordScenario([{ ...DRAFT_FIELDS, ...fields }], profileFields);
+  const app = await renderApp({ scenario });
+  await continueDraft();
+  return app;
 }

@@ -50,13 +50,14 @@ export function createLinearRamp(ramp: {
 }): SimulationOptions['getMeanStrain'] {
   const { startStrain, endStrain, stableDayCount, rampDayCount } = ramp;
   const slope = (endStrain - startStrain) / rampDayCount;
-  return (dayIndex) => startStrain + slope * clamp(dayIndex + 1 - stableDayCount, rampDayCount);
+  return (dayIndex) =>
+    startStrain + slope * clampValue(dayIndex + 1 - stableDayCount, rampDayCount);
 }
 
 /** An integer from 0 to 4 on which a higher value means more strain. */
 export function sampleStrainTerm(generator: RandomGenerator, latentStrain: number): number {
   const term = latentStrain / STRAIN_PER_TERM_POINT + sampleNormal(generator, TERM_NOISE_SD);
-  return clamp(Math.round(term), MAX_TERM);
+  return clampValue(Math.round(term), MAX_TERM);
 }
 
 function sampleAnswers(generator: RandomGenerator, latentStrain: number): CheckInAnswers {
@@ -69,6 +70,6 @@ function sampleAnswers(generator: RandomGenerator, latentStrain: number): CheckI
   };
 }
 
-function clamp(value: number, maxValue: number): number {
+function clampValue(value: number, maxValue: number): number {
   return Math.min(maxValue, Math.max(0, value));
 }

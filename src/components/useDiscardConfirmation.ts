@@ -1,16 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirmDialog } from './ConfirmDialog';
 
-/** While `hasChanges`, any exit from the screen asks first, unless `shouldSkipDialog()` is true. */
-export function useDiscardConfirmation(
-  hasChanges: boolean,
-  shouldSkipDialog?: () => boolean,
-): void {
+/** While `hasChanges`, any exit from the screen asks first. */
+export function useDiscardConfirmation(hasChanges: boolean): void {
   const navigation = useNavigation();
   const showConfirmDialog = useConfirmDialog();
 
   usePreventRemove(hasChanges, ({ data }) => {
-    if (shouldSkipDialog?.()) return navigation.dispatch(data.action);
     showConfirmDialog({
       title: 'Leave this screen?',
       message: "The changes you made won't be kept.",

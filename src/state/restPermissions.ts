@@ -7,9 +7,7 @@ import type { RestPermission } from '@/domain/restPermission';
 import { useStore, type AppContext } from './AppContext';
 import { refreshQueries, useDatabaseQuery, type DatabaseQuery } from './queries';
 
-function createRestPermissionQuery(
-  localDate: LocalDate,
-): DatabaseQuery<RestPermission | null> {
+function createRestPermissionQuery(localDate: LocalDate): DatabaseQuery<RestPermission | null> {
   return {
     key: ['restPermissions', localDate],
     read: (executor) => selectRestPermission(executor, localDate),

@@ -11,8 +11,10 @@ interface PagedQuery<Item> {
 }
 
 export interface PagedList<Item> {
-  /** Undefined until the first page is read. After `key` changes, the previous items until then. */
+  /** Undefined until the first page is read. */
   items: Item[] | undefined;
+  /** True after `key` changes, while `items` still belongs to the previous key. */
+  isPlaceholder: boolean;
   loadNextPage(): void;
 }
 
@@ -22,7 +24,7 @@ export function usePagedQuery<Item>({
   readPage,
 }: PagedQuery<Item>): PagedList<Item> {
   const { database } = useAppContext();
-  const { data, fetchNextPage } = useInfiniteQuery({
+  const { data, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
     queryFn: ({ pageParam }) => readPage(database, pageParam as Item | null),
     initialPageParam: null as Item | null,
@@ -32,6 +34,7 @@ export function usePagedQuery<Item>({
 
   return {
     items: data?.pages.flatMap((page) => page),
+    isPlaceholder: isPlaceholderData,
     // The default would cancel the refresh that follows a write and keep the stale pages.
     loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
   };

@@ -7,7 +7,7 @@ import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
 
 interface EmptyStateProps {
-  scene: SceneName;
+  scene?: SceneName;
   title: string;
   description: string;
 }
@@ -23,7 +23,7 @@ export function EmptyState({
 
   return (
     <View style={styles.container}>
-      {!isLargeText && (
+      {scene && !isLargeText && (
         <View style={styles.illustration}>
           <DimensionScene name={scene} value={2} />
         </View>

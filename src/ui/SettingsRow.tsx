@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { PALETTES } from './colors';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './layout';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Caption, Text } from './Text';
 import { useTheme } from './theme';
 import { SIZE, SPACING } from './tokens';
@@ -53,7 +53,7 @@ export function SettingsSwitchRow({
   isOn,
   onChange,
 }: SettingsSwitchRowProps): ReactNode {
-  const { colors, isDark, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
 
   return (
     <Touchable
@@ -67,17 +67,7 @@ export function SettingsSwitchRow({
       <Row isFlexible>
         <Text>{label}</Text>
       </Row>
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={isOn}
-          trackColor={{
-            true: isDark ? PALETTES.light.hillNear : colors.primary,
-            false: colors.borderStrong,
-          }}
-          thumbColor={PALETTES.light.surface}
-          ios_backgroundColor={colors.borderStrong}
-        />
-      </View>
+      <SwitchIndicator isOn={isOn} />
     </Touchable>
   );
 }
@@ -91,5 +81,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  switch: { pointerEvents: 'none' },
 });

@@ -25,7 +25,7 @@ export function Text({
     <NativeText
       {...textProps}
       maxFontSizeMultiplier={maxScale}
-      style={{ ...font, color: colors[color], textAlign: align, flexShrink: 1 }}
+      style={{ ...font, color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 }}
     />
   );
 }

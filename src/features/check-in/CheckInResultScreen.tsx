@@ -21,6 +21,7 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Caption, Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+import { useDoubleTapGuard } from '@/ui/useDoubleTapGuard';
 import { StrainGauge } from './StrainGauge';
 
 type CheckInResultScreenProps = StaticScreenProps<{
@@ -32,6 +33,7 @@ type CheckInResultScreenProps = StaticScreenProps<{
 export function CheckInResultScreen({ route }: CheckInResultScreenProps): ReactNode {
   const { localDate, hasDateChanged } = route.params;
   const navigation = useNavigation();
+  const guardDoubleTap = useDoubleTapGuard({ isOpenedByTap: true });
   const { isSmallScreen } = useTheme();
   const dateText = useHeaderDate(localDate);
   const checkIn = useCheckIn(localDate);
@@ -44,7 +46,10 @@ export function CheckInResultScreen({ route }: CheckInResultScreenProps): ReactN
     return <Screen header={header} />;
 
   return (
-    <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
+    <Screen
+      header={header}
+      footer={<Button label="Done" onPress={() => guardDoubleTap(navigation.goBack)} />}
+    >
       {hasDateChanged && (
         <Notice kind="info" message="The date changed, so this is saved as today's check-in." />
       )}

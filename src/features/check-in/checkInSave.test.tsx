@@ -40,6 +40,16 @@ test('creates one row on two quick taps of Save', async () => {
   expect(selectRows('SELECT id FROM checkIns')).toEqual([{ id: 'id-1' }]);
 });
 
+test('stays on Result when the second tap of a double tap lands on Done', async () => {
+  const { user } = await openLastCard();
+
+  await user.press(screen.getByRole('button', { name: 'Save check-in' }));
+  await advanceTime();
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(screen.getByRole('img', { name: 'Strain 50 out of 100' })).toBeOnTheScreen();
+});
+
 test('dates a check-in opened at 23:58 and saved at 00:02 on the new day', async () => {
   const { setTime, selectRows } = await renderApp({ scenario: 'first-day' });
   await setTime(parseDateTime('2027-01-14T23:58'));

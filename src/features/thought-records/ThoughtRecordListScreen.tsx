@@ -20,7 +20,7 @@ export function ThoughtRecordListScreen(): ReactNode {
   const navigation = useNavigation();
   const { hasCaringEnded } = useProfile();
   const [selectedType, setSelectedType] = useState<GuiltType | null>(null);
-  const { items: records, loadNextPage } = useThoughtRecordList(selectedType);
+  const { items: records, isPlaceholder, loadNextPage } = useThoughtRecordList(selectedType);
   const counts = useThoughtRecordCounts();
   const header = <ScreenHeader title="Thought records" />;
 
@@ -69,7 +69,7 @@ export function ThoughtRecordListScreen(): ReactNode {
         </ChipGroup>
       }
       ListEmptyComponent={
-        selectedType && (
+        selectedType && !isPlaceholder ? (
           <EmptyState
             scene="guilt"
             title={`No ${GUILT_TYPE_NAMES[selectedType]} records`}
@@ -77,7 +77,7 @@ export function ThoughtRecordListScreen(): ReactNode {
           >
             <Button variant="text" label="Show all records" onPress={() => setSelectedType(null)} />
           </EmptyState>
-        )
+        ) : null
       }
     />
   );

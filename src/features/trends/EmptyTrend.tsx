@@ -5,9 +5,7 @@ import { findShortestTrendDayCount } from '@/domain/trend';
 import { useAppContext, useStore } from '@/state/AppContext';
 import { setTrendDayCount } from '@/state/trends/trends';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { Heading, Text } from '@/ui/Text';
 
 const TITLE = 'Check in on at least 2 days to see a trend.';
 
@@ -21,31 +19,17 @@ export function EmptyTrend({ recentCheckIns }: { recentCheckIns: CheckIn[] }): R
   const description = hasCheckedIn
     ? "Today's is in. One more, on another day, draws your chart."
     : 'Missed days are fine. They show as gaps, never as bad days.';
-  const checkInButton = !hasCheckedIn && (
-    <Button
-      label={checkInDraft ? 'Continue check-in' : 'Check in'}
-      onPress={() => navigation.navigate('CheckIn')}
-    />
-  );
+  // After any check-in an insight card precedes this, and a scene would push the buttons off screen.
+  const scene = recentCheckIns.length === 0 ? 'energy' : undefined;
 
-  if (recentCheckIns.length === 0) {
-    return (
-      <EmptyState scene="energy" title={TITLE} description={description}>
-        {checkInButton}
-      </EmptyState>
-    );
-  }
-
-  // An insight card precedes this one, and an illustration would push the buttons off the screen.
   return (
-    <Card padding="xl">
-      <Heading variant="heading" align="center">
-        {TITLE}
-      </Heading>
-      <Text color="textSecondary" align="center">
-        {description}
-      </Text>
-      {checkInButton}
+    <EmptyState scene={scene} title={TITLE} description={description}>
+      {!hasCheckedIn && (
+        <Button
+          label={checkInDraft ? 'Continue check-in' : 'Check in'}
+          onPress={() => navigation.navigate('CheckIn')}
+        />
+      )}
       {longerDayCount && (
         <Button
           variant="secondary"
@@ -53,6 +37,6 @@ export function EmptyTrend({ recentCheckIns }: { recentCheckIns: CheckIn[] }): R
           onPress={() => setTrendDayCount(store, longerDayCount)}
         />
       )}
-    </Card>
+    </EmptyState>
   );
 }
