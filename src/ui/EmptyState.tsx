@@ -1,13 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DimensionScene, type SceneName } from './illustrations/DimensionScene';
-import { Column } from './layout';
 import { Heading, Text } from './Text';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
 
 interface EmptyStateProps {
-  scene?: SceneName;
+  scene: SceneName;
+  /** Shortens the scene, for an empty state below other content. */
+  isCompact?: boolean;
   title: string;
   description: string;
 }
@@ -15,6 +16,7 @@ interface EmptyStateProps {
 /** `children` holds the actions. */
 export function EmptyState({
   scene,
+  isCompact,
   title,
   description,
   children,
@@ -23,19 +25,19 @@ export function EmptyState({
 
   return (
     <View style={styles.container}>
-      {scene && !isLargeText && (
-        <View style={styles.illustration}>
+      {!isLargeText && (
+        <View style={[styles.illustration, { aspectRatio: isCompact ? 2.7 : 1.6 }]}>
           <DimensionScene name={scene} value={2} />
         </View>
       )}
-      <Column gap="sm">
+      <View style={[styles.text, !isLargeText && styles.insetText]}>
         <Heading variant="heading" align="center">
           {title}
         </Heading>
         <Text color="textSecondary" align="center">
           {description}
         </Text>
-      </Column>
+      </View>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -48,6 +50,8 @@ const styles = StyleSheet.create({
     gap: SPACING.screen,
     paddingVertical: SPACING.md,
   },
-  illustration: { aspectRatio: 1.6, borderRadius: RADIUS.illustration, overflow: 'hidden' },
+  illustration: { borderRadius: RADIUS.illustration, overflow: 'hidden' },
+  text: { gap: SPACING.sm },
+  insetText: { paddingHorizontal: SPACING.screen },
   actions: { alignSelf: 'center', minWidth: 210, maxWidth: '100%', gap: SPACING.sm },
 });

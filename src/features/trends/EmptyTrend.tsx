@@ -19,11 +19,11 @@ export function EmptyTrend({ recentCheckIns }: { recentCheckIns: CheckIn[] }): R
   const description = hasCheckedIn
     ? "Today's is in. One more, on another day, draws your chart."
     : 'Missed days are fine. They show as gaps, never as bad days.';
-  // After any check-in an insight card precedes this, and a scene would push the buttons off screen.
-  const scene = recentCheckIns.length === 0 ? 'energy' : undefined;
+  // After any check-in, an insight card precedes this.
+  const isCompact = recentCheckIns.length > 0;
 
   return (
-    <EmptyState scene={scene} title={TITLE} description={description}>
+    <EmptyState scene="energy" isCompact={isCompact} title={TITLE} description={description}>
       {!hasCheckedIn && (
         <Button
           label={checkInDraft ? 'Continue check-in' : 'Check in'}
