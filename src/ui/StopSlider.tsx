@@ -26,6 +26,7 @@ export function StopSlider<Value extends number>({
 }: OptionGroupProps<Value> & { tone: Tone }): ReactNode {
   const { colors } = useTheme();
   const [trackWidth, setTrackWidth] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
   const transitionStyle = useTransitionStyle('width');
   const selectedIndex = options.findIndex((option) => option.value === value);
 
@@ -43,9 +44,13 @@ export function StopSlider<Value extends number>({
   }
 
   const dragGesture = Gesture.Pan()
+    .withTestId('stop-slider-drag')
     .runOnJS(true)
     .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
-    .onUpdate(({ x }) => selectStopAtOffset(x));
+    .onStart(() => setIsDragging(true))
+    .onUpdate(({ x }) => selectStopAtOffset(x))
+    // Deferred past the release, which would otherwise press the stop at which the drag started.
+    .onEnd(() => setTimeout(() => setIsDragging(false)));
 
   const stopSpacing = (trackWidth - TRACK_HEIGHT) / (options.length - 1);
   const fillStyle = {
@@ -78,7 +83,7 @@ export function StopSlider<Value extends number>({
               role="radio"
               label={option.label}
               aria-checked={stopIndex === selectedIndex}
-              onPress={() => selectStop(stopIndex)}
+              onPress={isDragging ? undefined : () => selectStop(stopIndex)}
               style={styles.stop}
             >
               <Text

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { parseDateTime } from '../../../dev/fakes/createFakeClock';
 import {
   answerCards,
@@ -26,6 +27,19 @@ test('disables Next until the card has an answer', async () => {
   await openCheckIn();
 
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('selects the stop at which a drag ends, not the one at which it started', async () => {
+  await openCheckIn();
+  const layout = { width: 350 };
+  await fireEvent(screen.getByLabelText(/^How much energy/), 'layout', { nativeEvent: { layout } });
+
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('stop-slider-drag'), [{ x: 320 }, { x: 300 }, { x: 20 }]),
+  );
+  await fireEvent.press(screen.getByRole('radio', { name: 'Full' }));
+
+  expect(screen.getByRole('radio', { name: 'Empty' })).toBeChecked();
 });
 
 test('reopens on card 4 with its answer after termination', async () => {
