@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import type { OptionGroupProps } from './Choice';
 import type { Tone } from './colors';
@@ -10,11 +10,11 @@ import { Caption, Text } from './Text';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
 import { Touchable } from './Touchable';
+import { useHorizontalDrag } from './useHorizontalDrag';
 import { useTransitionStyle } from './useTransitionStyle';
 
 const THUMB_SIZE = 52;
 const TRACK_HEIGHT = 60;
-const MIN_DRAG_DISTANCE = 8;
 
 /** A slider with one stop per option. It takes a tap or a drag and is a radio group to a screen reader. */
 export function StopSlider<Value extends number>({
@@ -26,7 +26,6 @@ export function StopSlider<Value extends number>({
 }: OptionGroupProps<Value> & { tone: Tone }): ReactNode {
   const { colors } = useTheme();
   const [trackWidth, setTrackWidth] = useState(0);
-  const [isDragging, setIsDragging] = useState(false);
   const transitionStyle = useTransitionStyle('width');
   const selectedIndex = options.findIndex((option) => option.value === value);
 
@@ -43,14 +42,7 @@ export function StopSlider<Value extends number>({
     selectStop(Math.min(options.length - 1, Math.max(0, stopIndex)));
   }
 
-  const dragGesture = Gesture.Pan()
-    .withTestId('stop-slider-drag')
-    .runOnJS(true)
-    .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
-    .onStart(() => setIsDragging(true))
-    .onUpdate(({ x }) => selectStopAtOffset(x))
-    // Deferred past the release, which would otherwise press the stop at which the drag started.
-    .onEnd(() => setTimeout(() => setIsDragging(false)));
+  const { gesture, isDragging } = useHorizontalDrag(selectStopAtOffset);
 
   const stopSpacing = (trackWidth - TRACK_HEIGHT) / (options.length - 1);
   const fillStyle = {
@@ -60,7 +52,7 @@ export function StopSlider<Value extends number>({
 
   return (
     <Column gap="sm">
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={gesture.withTestId('stop-slider-drag')}>
         <View
           role="radiogroup"
           aria-label={label}

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { getBucketX, getPlotBox, getStrainY, type ChartModel } from '@/components/chart/chartModel';
 import { describeStrain, listDimensionValues } from '@/content/trendText';
 import type { TrendSummary } from '@/domain/trend';
 import { Text } from '@/ui/Text';
 import { SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
+import { useHorizontalDrag } from '@/ui/useHorizontalDrag';
 import { useBucketLabel } from './useBucketLabel';
 
-const PAN_THRESHOLD = 10;
 const CURSOR_SIZE = 36;
 
 interface ChartTouchLayerProps {
@@ -41,15 +41,10 @@ export function ChartTouchLayer({
     return { bucketIndex, left, width: right - left };
   });
 
-  const panGesture = Gesture.Pan()
-    .withTestId('chart-pan')
-    .runOnJS(true)
-    .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
-    .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])
-    .onUpdate(({ x }) => {
-      const column = columns.findLast(({ left }) => left <= x);
-      if (column) onSelect(column.bucketIndex);
-    });
+  const { gesture, isDragging } = useHorizontalDrag((offsetX) => {
+    const column = columns.findLast(({ left }) => left <= offsetX);
+    if (column) onSelect(column.bucketIndex);
+  });
 
   function describeBucket(bucket: TrendSummary): string {
     const dimensionValues = listDimensionValues(bucket, model.dimensions);
@@ -57,7 +52,7 @@ export function ChartTouchLayer({
   }
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture.withTestId('chart-pan')} touchAction="pan-y">
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Cursor model={model} bucketIndex={selectedIndex} />
         {model.buckets.map((bucket, index) => {
@@ -68,7 +63,7 @@ export function ChartTouchLayer({
                 key={bucket.endDate}
                 label={describeBucket(bucket)}
                 aria-expanded={index === selectedIndex}
-                onPress={() => onSelect(index)}
+                onPress={isDragging ? undefined : () => onSelect(index)}
                 style={[styles.column, { left: column.left, width: column.width }]}
               />
             )
@@ -81,7 +76,7 @@ export function ChartTouchLayer({
                 key={bucket.endDate}
                 label={`Assessment, ${getBucketLabel(bucket)}`}
                 aria-expanded={index === selectedIndex}
-                onPress={() => onSelect(index)}
+                onPress={isDragging ? undefined : () => onSelect(index)}
                 style={[styles.marker, { left: getBucketX(model, index), top: plotBox.height }]}
               />
             ),
